@@ -1,0 +1,42 @@
+import type { StagedFile, StoredFile } from '../domain/storedFile';
+import type { FileSystem } from '../services/fileSystem';
+
+const STORE_DIRECTORY = 'store';
+
+/** The extension is constant because one content can be imported under several names. */
+export function getStoredFileUri(fileSystem: FileSystem, sha256: string): string {
+  return fileSystem.getDocumentUri(STORE_DIRECTORY, `${sha256}.bin`);
+}
+
+/** A file of the wrong size, as a power loss can leave, counts as missing. */
+export async function isFileStored(fileSystem: FileSystem, file: StoredFile): Promise<boolean> {
+  const fileSize = await fileSystem.getFileSize(getStoredFileUri(fileSystem, file.sha256));
+  return fileSize === file.fileSize;
+}
+
+/** Reads the whole file, so it also detects corruption that preserved the size. */
+export async function isFileIntact(fileSystem: FileSystem, file: StoredFile): Promise<boolean> {
+  return (
+    (await isFileStored(fileSystem, file)) &&
+    (await fileSystem.hashFile(getStoredFileUri(fileSystem, file.sha256))) === file.sha256
+  );
+}
+
+export async function findMissingHashes(
+  fileSystem: FileSystem,
+  files: readonly StoredFile[],
+): Promise<Set<string>> {
+  const missingHashes = new Set<string>();
+  for (const file of files) {
+    if (!(await isFileStored(fileSystem, file))) {
+      missingHashes.add(file.sha256);
+    }
+  }
+  return missingHashes;
+}
+
+/** The caller must hold the write queue, and `stored_files` must list the hash. */
+export async function moveIntoStore(fileSystem: FileSystem, file: StagedFile): Promise<void> {
+  await fileSystem.createDirectory(fileSystem.getDocumentUri(STORE_DIRECTORY));
+  await fileSystem.moveFile(file.stagedUri, getStoredFileUri(fileSystem, file.sha256));
+}

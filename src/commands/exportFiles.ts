@@ -1,0 +1,63 @@
+import { AppError } from '../domain/errors';
+import { createSafeFileName, splitFileName } from '../domain/fileName';
+import type { StoredFile } from '../domain/storedFile';
+import type { ExportedFile } from '../services/fileSharer';
+import type { Services } from '../services/services';
+import { getStoredFileUri, isFileStored } from '../storage/fileStore';
+import { requireFreeSpace, translateStorageErrors } from '../storage/storageErrors';
+import { createExportUri } from '../storage/temporaryFiles';
+
+export interface SavedFile {
+  directoryName: string;
+  fileName: string;
+}
+
+/** Copies a stored file to a readable name, so that no other app can modify the evidence. */
+export function exportStoredFile(
+  services: Services,
+  file: StoredFile & { fileName: string },
+): Promise<ExportedFile> {
+  const { fileSystem } = services;
+  return translateStorageErrors(services, 'io_failed', async () => {
+    if (!(await isFileStored(fileSystem, file))) {
+      throw new AppError('file_missing', `the store has no file with sha256 ${file.sha256}`);
+    }
+    await requireFreeSpace(services, file.fileSize);
+    const { stem, extension } = splitFileName(file.fileName);
+    // The iOS share sheet appends a second extension when the first is not in lower case.
+    const fileName = createSafeFileName(stem, extension.toLowerCase());
+    const uri = await createExportUri(services, fileName);
+    await fileSystem.copyFile(getStoredFileUri(fileSystem, file.sha256), uri);
+    return { uri, fileName, fileSize: file.fileSize };
+  });
+}
+
+function foldFileName(fileName: string): string {
+  return fileName.normalize('NFC').toLowerCase();
+}
+
+function findUnusedFileName(fileName: string, existingNames: readonly string[]): string {
+  const usedNames = new Set(existingNames.map(foldFileName));
+  const { stem, extension } = splitFileName(fileName);
+  let candidateName = fileName;
+  for (let copyNo = 2; usedNames.has(foldFileName(candidateName)); copyNo += 1) {
+    candidateName = createSafeFileName(stem, ` (${copyNo})${extension}`);
+  }
+  return candidateName;
+}
+
+/** Saves `file` to a directory that the user picks, without overwriting. Null means cancelled. */
+export function saveExportedFile(
+  services: Services,
+  file: ExportedFile,
+): Promise<SavedFile | null> {
+  return translateStorageErrors(services, 'io_failed', async () => {
+    const directory = await services.directoryPicker.pickDirectory();
+    if (directory === null) {
+      return null;
+    }
+    const fileName = findUnusedFileName(file.fileName, await directory.listFileNames());
+    await directory.saveFile({ ...file, fileName });
+    return { directoryName: directory.name, fileName };
+  });
+}

@@ -20,11 +20,11 @@ export type HashQuery =
   | { status: 'invalid_character'; character: string }
   | { status: 'too_short' | 'too_long'; length: number };
 
-/** Parses a typed or pasted hash: any case or width, grouped, wrapped, or after its label. */
+/** Parses a typed or pasted hash: any case or width, grouped, wrapped, labelled or elided. */
 export function parseHashQuery(text: string): HashQuery {
   const digits = createSearchKey(text)
     .replace(/^sha-?256[:=]?/, '')
-    .replace(/[:-]/g, '');
+    .replace(/[:-]|\.+$/g, '');
   const invalidCharacter = /[^0-9a-f]/u.exec(digits)?.[0];
   if (digits === '') {
     return { status: 'empty' };

@@ -16,6 +16,10 @@ export function createSearchKey(text: string): string {
     .toLowerCase()
     .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
+    // A Japanese keyboard types the hyphens of an address as long-vowel marks.
+    .replace(/(\d)ー/g, '$1-')
+    // Apple keyboards type U+301C where Windows types U+FF5E, which NFKC maps to a tilde.
+    .replace(/\u301c/g, '~')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     // NFKC expands a spacing voiced mark (゛) to a space and a combining mark; compose it again.

@@ -16,13 +16,15 @@ export function removeNullCharacters(text: string): string {
 /** Joins pasted lines and trims. It applies no Unicode normalization, which would alter kanji. */
 export function sanitizeSingleLine(text: string): string {
   return removeNullCharacters(text)
-    .replace(/[\t\r\n\u2028\u2029]+/g, ' ')
+    .replace(/[\t\n\v\f\r\u0085\u2028\u2029]+/g, ' ')
     .trim();
 }
 
 /** Converts line endings to LF. Leading whitespace is indentation, so only the end is trimmed. */
 export function sanitizeMultiline(text: string): string {
-  return removeNullCharacters(text).replace(/\r\n?/g, '\n').trimEnd();
+  return removeNullCharacters(text)
+    .replace(/\r\n|[\v\f\r\u0085\u2028\u2029]/g, '\n')
+    .trimEnd();
 }
 
 function hasVisibleCharacter(text: string): boolean {

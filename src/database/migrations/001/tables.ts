@@ -1,3 +1,4 @@
+/** No table has a rowid: REPLACE on that implicit key would delete a row and fire no trigger. */
 export const CREATE_TABLES = `
 CREATE TABLE stored_files (
   sha256 TEXT PRIMARY KEY CHECK (length(sha256) = 64 AND sha256 NOT GLOB '*[^0-9a-f]*')
@@ -16,7 +17,7 @@ CREATE TABLE projects (
   created_at TEXT NOT NULL,
   updated_at TEXT NOT NULL,
   update_sequence INTEGER NOT NULL
-) STRICT;
+) STRICT, WITHOUT ROWID;
 CREATE INDEX projects_by_update_sequence ON projects (update_sequence);
 
 CREATE TABLE doc_types (
@@ -27,7 +28,7 @@ CREATE TABLE doc_types (
   sort_order INTEGER NOT NULL,
   next_version_no INTEGER NOT NULL CHECK (next_version_no >= 1),
   UNIQUE (project_id, name_key)
-) STRICT;
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE versions (
   id TEXT PRIMARY KEY,
@@ -43,7 +44,7 @@ CREATE TABLE versions (
   confirmed_at TEXT CHECK ((confirmed_at IS NULL) = (state = 'draft')),
   superseded_at TEXT CHECK ((superseded_at IS NOT NULL) = (state = 'superseded')),
   UNIQUE (doc_type_id, version_no)
-) STRICT;
+) STRICT, WITHOUT ROWID;
 CREATE UNIQUE INDEX versions_one_confirmed ON versions (doc_type_id) WHERE state = 'confirmed';
 CREATE INDEX versions_by_project ON versions (project_id);
 CREATE INDEX versions_by_sha256 ON versions (sha256);
@@ -57,7 +58,7 @@ CREATE TABLE snapshots (
   payload_json TEXT NOT NULL CHECK (json_valid(payload_json)),
   created_at TEXT NOT NULL,
   UNIQUE (project_id, sequence_no)
-) STRICT;
+) STRICT, WITHOUT ROWID;
 CREATE INDEX snapshots_by_version ON snapshots (version_id, kind);
 
 -- A photo is stored as the same JSON object that a snapshot payload holds.
@@ -74,7 +75,7 @@ CREATE TABLE photo_pairs (
   snapshot_id TEXT REFERENCES snapshots (id),
   created_at TEXT NOT NULL,
   CHECK (snapshot_id IS NULL OR after_sha256 IS NOT NULL)
-) STRICT;
+) STRICT, WITHOUT ROWID;
 CREATE INDEX photo_pairs_by_project ON photo_pairs (project_id, sequence_no);
 CREATE INDEX photo_pairs_by_version ON photo_pairs (version_id, sequence_no);
 CREATE INDEX photo_pairs_by_before_sha256 ON photo_pairs (before_sha256);
@@ -85,7 +86,7 @@ CREATE TABLE closure_entries (
   project_id TEXT NOT NULL REFERENCES projects (id),
   doc_type_name TEXT NOT NULL,
   snapshot_id TEXT REFERENCES snapshots (id)
-) STRICT;
+) STRICT, WITHOUT ROWID;
 CREATE INDEX closure_entries_by_project ON closure_entries (project_id);
 
 -- The remaining tables hold device state. They are not part of any project's record.
@@ -96,7 +97,7 @@ CREATE TABLE project_backups (
   -- projects.update_sequence at the time of the backup; NULL once a missing file was repaired.
   update_sequence INTEGER,
   missing_file_count INTEGER NOT NULL
-) STRICT;
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE pending_photo_pair (
   id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -108,11 +109,11 @@ CREATE TABLE pending_photo_pair (
   before_sha256 TEXT AS (before_json ->> 'sha256') STORED REFERENCES stored_files (sha256),
   after_sha256 TEXT AS (after_json ->> 'sha256') STORED REFERENCES stored_files (sha256),
   caption TEXT NOT NULL
-) STRICT;
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE settings (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   language TEXT NOT NULL,
   appearance TEXT NOT NULL
-) STRICT;
+) STRICT, WITHOUT ROWID;
 `;

@@ -74,7 +74,11 @@ export class InMemoryFileSystem implements FileSystem {
 
   async deleteDirectory(uri: string): Promise<void> {
     this.listFileUris(uri).forEach((fileUri) => this.files.delete(fileUri));
-    this.directoryUris.delete(uri);
+    for (const directoryUri of this.directoryUris) {
+      if (`${directoryUri}/`.startsWith(`${uri}/`)) {
+        this.directoryUris.delete(directoryUri);
+      }
+    }
   }
 
   async deleteFile(uri: string): Promise<void> {

@@ -44,6 +44,10 @@ export async function createNodePlatform(rootDirectory: string): Promise<NodePla
   ]) {
     await mkdir(directory, { recursive: true });
   }
+  async function createOutputUri(directoryName: string, extension: string): Promise<string> {
+    await fileSystem.createDirectory(fileSystem.getCacheUri(directoryName));
+    return fileSystem.getCacheUri(directoryName, randomUUID() + extension);
+  }
   const platformServices: PlatformServices = {
     openDatabase: async () => new NodeDatabase(databasePath),
     generateId: randomUUID,
@@ -54,7 +58,7 @@ export async function createNodePlatform(rootDirectory: string): Promise<NodePla
     fileSharer: new FakeFileSharer(),
     imageProcessor: {
       async createJpeg(sourceUri, { maxEdgePixels, quality }) {
-        const uri = fileSystem.getCacheUri(`${randomUUID()}.jpg`);
+        const uri = await createOutputUri('ImageManipulator', '.jpg');
         await sharp(sourceUri, { failOn: 'error' })
           .autoOrient()
           .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
@@ -65,7 +69,7 @@ export async function createNodePlatform(rootDirectory: string): Promise<NodePla
     },
     pdfPrinter: {
       async printHtml(html) {
-        const uri = fileSystem.getCacheUri(`${randomUUID()}.pdf`);
+        const uri = await createOutputUri('Print', '.pdf');
         await writeFile(uri, html);
         return uri;
       },

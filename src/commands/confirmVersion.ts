@@ -9,7 +9,7 @@ import { AppError } from '../domain/errors';
 import type { Version } from '../domain/version';
 import type { SqlExecutor } from '../services/database';
 import type { Services } from '../services/services';
-import { isFileStored } from '../storage/fileStore';
+import { requireStoredFile } from '../storage/fileStore';
 import { appendSnapshot } from './support/appendSnapshot';
 import { beginProjectChange } from './support/beginProjectChange';
 import { executeWrite } from './support/executeWrite';
@@ -26,9 +26,7 @@ async function requireConfirmable(
       `versionNo ${version.versionNo} is below the latest versionNo ${latestVersion?.versionNo}`,
     );
   }
-  if (!(await isFileStored(services.fileSystem, version))) {
-    throw new AppError('file_missing', `the store has no file with sha256 ${version.sha256}`);
-  }
+  await requireStoredFile(services.fileSystem, version);
 }
 
 /**

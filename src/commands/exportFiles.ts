@@ -1,11 +1,10 @@
-import { AppError } from '../domain/errors';
 import { createSafeFileName, splitFileName } from '../domain/fileName';
 import type { StoredFile } from '../domain/storedFile';
 import type { ExportedFile } from '../services/fileSharer';
 import type { Services } from '../services/services';
-import { getStoredFileUri, isFileStored } from '../storage/fileStore';
+import { getStoredFileUri, requireStoredFile } from '../storage/fileStore';
 import { requireFreeSpace, translateStorageErrors } from '../storage/storageErrors';
-import { createExportUri } from '../storage/temporaryFiles';
+import { createExportUri, discardTemporaryFile } from '../storage/temporaryFiles';
 
 export interface SavedFile {
   directoryName: string;
@@ -19,15 +18,18 @@ export function exportStoredFile(
 ): Promise<ExportedFile> {
   const { fileSystem } = services;
   return translateStorageErrors(services, 'io_failed', async () => {
-    if (!(await isFileStored(fileSystem, file))) {
-      throw new AppError('file_missing', `the store has no file with sha256 ${file.sha256}`);
-    }
+    await requireStoredFile(fileSystem, file);
     await requireFreeSpace(services, file.fileSize);
     const { stem, extension } = splitFileName(file.fileName);
     // The iOS share sheet appends a second extension when the first is not in lower case.
     const fileName = createSafeFileName(stem, extension.toLowerCase());
     const uri = await createExportUri(services, fileName);
-    await fileSystem.copyFile(getStoredFileUri(fileSystem, file.sha256), uri);
+    try {
+      await fileSystem.copyFile(getStoredFileUri(fileSystem, file.sha256), uri);
+    } catch (error) {
+      await discardTemporaryFile(services, uri);
+      throw error;
+    }
     return { uri, fileName, fileSize: file.fileSize };
   });
 }
@@ -57,7 +59,12 @@ export function saveExportedFile(
       return null;
     }
     const fileName = findUnusedFileName(file.fileName, await directory.listFileNames());
-    await directory.saveFile({ ...file, fileName });
+    await translateStorageErrors(
+      services,
+      'io_failed',
+      () => directory.saveFile({ ...file, fileName }),
+      file.fileSize,
+    );
     return { directoryName: directory.name, fileName };
   });
 }

@@ -19,8 +19,9 @@ import {
 } from '../domain/photoPair';
 import { parseInput, removeNullCharacters } from '../domain/text';
 import type { Services } from '../services/services';
+import { cacheStagedDerivative } from '../storage/photoDerivatives';
 import type { StagedPhoto } from './staging';
-import { beginProjectChange } from './support/beginProjectChange';
+import { beginProjectChange, requireOpenProject } from './support/beginProjectChange';
 import { executeWrite } from './support/executeWrite';
 
 export interface PhotoPairInput {
@@ -49,6 +50,7 @@ function requireUnrecorded({ id, snapshotId }: PhotoPair): void {
 /** Creates the pair or replaces its photos and caption, and clears the pending form. */
 export function savePhotoPair(services: Services, input: PhotoPairInput): Promise<void> {
   const { photoPairId, before, after } = input;
+  const stagedPhotos = listStagedPhotos(input);
   return executeWrite(
     services,
     async (transaction) => {
@@ -74,7 +76,15 @@ export function savePhotoPair(services: Services, input: PhotoPairInput): Promis
       }
       await deletePendingPhotoPairRow(transaction);
     },
-    { stagedFiles: listStagedPhotos(input), releasesFiles: true },
+    {
+      stagedFiles: stagedPhotos,
+      releasesFiles: true,
+      async onCommitted() {
+        for (const photo of stagedPhotos) {
+          await cacheStagedDerivative(services, photo);
+        }
+      },
+    },
   );
 }
 
@@ -122,6 +132,8 @@ export function savePendingPhotoPair(
   return executeWrite(
     services,
     async (transaction) => {
+      const { projectId } = await getVersion(transaction, pendingPair.versionId);
+      await requireOpenProject(transaction, projectId);
       await deletePendingPhotoPairRow(transaction);
       await insertPendingPhotoPair(transaction, { ...pendingPair, caption });
     },
@@ -129,6 +141,7 @@ export function savePendingPhotoPair(
   );
 }
 
+/** Also deletes the form's unsaved photos, so call it only when the user abandons the form. */
 export function discardPendingPhotoPair(services: Services): Promise<void> {
   return executeWrite(services, deletePendingPhotoPairRow, { releasesFiles: true });
 }

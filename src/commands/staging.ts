@@ -4,16 +4,16 @@ import type { StagedFile } from '../domain/storedFile';
 import { removeNullCharacters } from '../domain/text';
 import type { PickedFile, PickedPhoto } from '../services/pickers';
 import type { Services } from '../services/services';
-import { isFileStored } from '../storage/fileStore';
-import { ensureDerivative, getDerivativeUri } from '../storage/photoDerivatives';
+import { stageDerivative } from '../storage/photoDerivatives';
 import { stageFile } from '../storage/stageFile';
-import { attemptCleanup, translateStorageErrors } from '../storage/storageErrors';
+import { discardTemporaryFile } from '../storage/temporaryFiles';
 
 export interface StagedDocument extends StagedFile {
   fileName: string;
 }
 
 export interface StagedPhoto extends StagedFile, Photo {
+  /** Valid until `savePhotoPair` succeeds or `discardStagedFile` is called. */
   derivativeUri: string;
 }
 
@@ -33,33 +33,30 @@ export async function stagePhoto(
 ): Promise<StagedPhoto> {
   const stagedFile = await stageFile(services, pickedPhoto);
   try {
-    await translateStorageErrors(services, 'io_failed', () =>
-      ensureDerivative(services, stagedFile.sha256, stagedFile.stagedUri),
-    );
+    return {
+      ...stagedFile,
+      mimeType: pickedPhoto.mimeType,
+      captureTime: resolveCaptureTime(pickedPhoto.exif, services.clock.getTimestamp()),
+      derivativeUri: await stageDerivative(services, stagedFile.stagedUri),
+    };
   } catch (error) {
-    await discardStagedFile(services, stagedFile);
+    await discardTemporaryFile(services, stagedFile.stagedUri);
     throw error;
   }
-  return {
-    ...stagedFile,
-    mimeType: pickedPhoto.mimeType,
-    captureTime: resolveCaptureTime(pickedPhoto.exif, services.clock.getTimestamp()),
-    derivativeUri: getDerivativeUri(services, stagedFile.sha256),
-  };
 }
 
 /**
  * Deletes what staging created, unless a save has stored it. It is queued behind any running save,
  * so a form can call it whenever it unmounts. It never rejects.
  */
-export function discardStagedFile(services: Services, stagedFile: StagedFile): Promise<void> {
-  const { fileSystem, writeQueue } = services;
-  return attemptCleanup(services, () =>
-    writeQueue.runExclusive(async () => {
-      await fileSystem.deleteFile(stagedFile.stagedUri);
-      if (!(await isFileStored(fileSystem, stagedFile))) {
-        await fileSystem.deleteFile(getDerivativeUri(services, stagedFile.sha256));
-      }
-    }),
-  );
+export function discardStagedFile(
+  services: Services,
+  stagedFile: StagedFile | StagedPhoto,
+): Promise<void> {
+  return services.writeQueue.runExclusive(async () => {
+    await discardTemporaryFile(services, stagedFile.stagedUri);
+    if ('derivativeUri' in stagedFile) {
+      await discardTemporaryFile(services, stagedFile.derivativeUri);
+    }
+  });
 }

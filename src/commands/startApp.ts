@@ -1,12 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { migrateDatabase } from '../database/migrateDatabase';
 import { findPendingPhotoPair } from '../database/pendingPhotoPair';
+import { serializeStatements } from '../database/serializeStatements';
 import { getSettings } from '../database/settings';
 import type { PendingPhotoPair } from '../domain/photoPair';
 import type { Settings } from '../domain/settings';
 import type { PlatformServices, Services } from '../services/services';
 import { attemptCleanup, translateStorageErrors } from '../storage/storageErrors';
-import { deleteAllTemporaryFiles } from '../storage/temporaryFiles';
+import { deleteAllTemporaryFiles, deletePickedPhotos } from '../storage/temporaryFiles';
 import { deleteUnreferencedFiles } from './support/deleteUnreferencedFiles';
 
 export interface StartupResult {
@@ -24,7 +25,7 @@ export async function startApp(platformServices: PlatformServices): Promise<Star
     deleteAllTemporaryFiles(platformServices.fileSystem),
   );
   return translateStorageErrors(platformServices, 'database_unreadable', async () => {
-    const database = await openDatabase();
+    const database = serializeStatements(await openDatabase());
     await migrateDatabase(database);
     const services: Services = {
       ...sharedServices,
@@ -36,10 +37,10 @@ export async function startApp(platformServices: PlatformServices): Promise<Star
     await attemptCleanup(services, () =>
       services.writeQueue.runExclusive(() => deleteUnreferencedFiles(services)),
     );
-    return {
-      services,
-      settings: await getSettings(database),
-      pendingPhotoPair: await findPendingPhotoPair(database),
-    };
+    const pendingPhotoPair = await findPendingPhotoPair(database);
+    if (pendingPhotoPair === null) {
+      await attemptCleanup(services, () => deletePickedPhotos(services.fileSystem));
+    }
+    return { services, settings: await getSettings(database), pendingPhotoPair };
   });
 }

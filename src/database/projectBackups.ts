@@ -41,16 +41,18 @@ export async function upsertProjectBackup(
   );
 }
 
-/** Marks as outdated each incomplete backup of a project that references `sha256`. */
+/** Marks as outdated each incomplete backup of a project that references one of `hashes`. */
 export async function invalidateIncompleteBackups(
   executor: SqlExecutor,
-  sha256: string,
+  ...hashes: string[]
 ): Promise<void> {
   await executor.runAsync(
-    `UPDATE project_backups SET update_sequence = NULL
+    `WITH hashes AS (SELECT value FROM json_each(?))
+     UPDATE project_backups SET update_sequence = NULL
      WHERE missing_file_count > 0 AND project_id IN (
-       SELECT project_id FROM versions WHERE sha256 = ?1
-       UNION SELECT project_id FROM photo_pairs WHERE before_sha256 = ?1 OR after_sha256 = ?1)`,
-    [sha256],
+       SELECT project_id FROM versions WHERE sha256 IN hashes
+       UNION SELECT project_id FROM photo_pairs WHERE before_sha256 IN hashes
+       UNION SELECT project_id FROM photo_pairs WHERE after_sha256 IN hashes)`,
+    [JSON.stringify(hashes)],
   );
 }

@@ -1,3 +1,4 @@
+import { AppError } from '../domain/errors';
 import type { StagedFile, StoredFile } from '../domain/storedFile';
 import type { FileSystem } from '../services/fileSystem';
 
@@ -12,6 +13,12 @@ export function getStoredFileUri(fileSystem: FileSystem, sha256: string): string
 export async function isFileStored(fileSystem: FileSystem, file: StoredFile): Promise<boolean> {
   const fileSize = await fileSystem.getFileSize(getStoredFileUri(fileSystem, file.sha256));
   return fileSize === file.fileSize;
+}
+
+export async function requireStoredFile(fileSystem: FileSystem, file: StoredFile): Promise<void> {
+  if (!(await isFileStored(fileSystem, file))) {
+    throw new AppError('file_missing', `the store has no file with sha256 ${file.sha256}`);
+  }
 }
 
 /** Reads the whole file, so it also detects corruption that preserved the size. */

@@ -3,7 +3,7 @@ import type { JpegOptions } from '../services/renderers';
 import type { Services } from '../services/services';
 import { getStoredFileUri, isFileStored } from './fileStore';
 import { translateStorageErrors } from './storageErrors';
-import { discardTemporaryFile } from './temporaryFiles';
+import { createStagingUri, discardTemporaryFile } from './temporaryFiles';
 
 const DERIVATIVE_DIRECTORY = 'derivatives';
 
@@ -18,21 +18,46 @@ async function hasDerivative(services: Services, sha256: string): Promise<boolea
   return fileSize !== null && fileSize > 0;
 }
 
+/** The caller must hold the image queue. */
 async function writeDerivative(
   services: Services,
-  sha256: string,
   sourceUri: string,
+  derivativeUri: string,
 ): Promise<void> {
-  const { fileSystem, imageProcessor } = services;
-  await fileSystem.createDirectory(fileSystem.getCacheUri(DERIVATIVE_DIRECTORY));
   const jpegUri = await translateStorageErrors(services, 'image_unreadable', () =>
-    imageProcessor.createJpeg(sourceUri, DERIVATIVE_OPTIONS),
+    services.imageProcessor.createJpeg(sourceUri, DERIVATIVE_OPTIONS),
   );
   try {
-    await fileSystem.moveFile(jpegUri, getDerivativeUri(services, sha256));
+    await services.fileSystem.moveFile(jpegUri, derivativeUri);
   } catch (error) {
     await discardTemporaryFile(services, jpegUri);
     throw error;
+  }
+}
+
+function createDerivativeDirectory({ fileSystem }: Services): Promise<void> {
+  return fileSystem.createDirectory(fileSystem.getCacheUri(DERIVATIVE_DIRECTORY));
+}
+
+/** Creates a derivative in the staging directory, private to one unsaved photo. Returns its URI. */
+export function stageDerivative(services: Services, sourceUri: string): Promise<string> {
+  return translateStorageErrors(services, 'io_failed', async () => {
+    const derivativeUri = await createStagingUri(services, '.jpg');
+    await services.imageQueue.runExclusive(() =>
+      writeDerivative(services, sourceUri, derivativeUri),
+    );
+    return derivativeUri;
+  });
+}
+
+/** Moves the staged derivative of a saved photo into the cache. A repeated call does nothing. */
+export async function cacheStagedDerivative(
+  services: Services,
+  { sha256, derivativeUri }: { sha256: string; derivativeUri: string },
+): Promise<void> {
+  if ((await services.fileSystem.getFileSize(derivativeUri)) !== null) {
+    await createDerivativeDirectory(services);
+    await services.fileSystem.moveFile(derivativeUri, getDerivativeUri(services, sha256));
   }
 }
 
@@ -48,23 +73,20 @@ export async function ensureDerivative(
   await services.imageQueue.runExclusive(async () => {
     // An earlier item of the queue may have written the same derivative.
     if (!(await hasDerivative(services, sha256))) {
-      await writeDerivative(services, sha256, sourceUri);
+      await createDerivativeDirectory(services);
+      await writeDerivative(services, sourceUri, getDerivativeUri(services, sha256));
     }
   });
 }
 
 /** Returns the URI of the photo's derivative, or null when the stored original is missing. */
-export async function loadDerivativeUri(
-  services: Services,
-  photo: StoredFile,
-): Promise<string | null> {
-  if (!(await isFileStored(services.fileSystem, photo))) {
-    return null;
-  }
-  await ensureDerivative(
-    services,
-    photo.sha256,
-    getStoredFileUri(services.fileSystem, photo.sha256),
-  );
-  return getDerivativeUri(services, photo.sha256);
+export function loadDerivativeUri(services: Services, photo: StoredFile): Promise<string | null> {
+  const { fileSystem } = services;
+  return translateStorageErrors(services, 'io_failed', async () => {
+    if (!(await isFileStored(fileSystem, photo))) {
+      return null;
+    }
+    await ensureDerivative(services, photo.sha256, getStoredFileUri(fileSystem, photo.sha256));
+    return getDerivativeUri(services, photo.sha256);
+  });
 }

@@ -23,23 +23,31 @@ export async function requireFreeSpace(
 }
 
 /** iOS localizes its error text, so the free space decides when the text does not. */
-async function isStorageFull(services: StorageServices, error: unknown): Promise<boolean> {
+async function isStorageFull(
+  services: StorageServices,
+  error: unknown,
+  requiredBytes: number,
+): Promise<boolean> {
   if (STORAGE_FULL_PATTERN.test(String(error))) {
     return true;
   }
   try {
-    return (await services.fileSystem.getAvailableBytes()) < RESERVED_BYTES;
+    return (await services.fileSystem.getAvailableBytes()) < requiredBytes + RESERVED_BYTES;
   } catch (freeSpaceError) {
     services.logger.logError('getAvailableBytes failed', freeSpaceError);
     return false;
   }
 }
 
-/** Runs `task`, and converts a native error to `storage_full` or otherwise to `fallbackCode`. */
+/**
+ * Runs `task`, and converts a native error to `storage_full` or otherwise to `fallbackCode`.
+ * Pass `requiredBytes` when a failing `task` deletes its partial output, which frees space again.
+ */
 export async function translateStorageErrors<Result>(
   services: StorageServices,
   fallbackCode: ErrorCode,
   task: () => Promise<Result>,
+  requiredBytes: number = 0,
 ): Promise<Result> {
   try {
     return await task();
@@ -47,7 +55,9 @@ export async function translateStorageErrors<Result>(
     if (cause instanceof AppError) {
       throw cause;
     }
-    const code = (await isStorageFull(services, cause)) ? 'storage_full' : fallbackCode;
+    const code = (await isStorageFull(services, cause, requiredBytes))
+      ? 'storage_full'
+      : fallbackCode;
     throw new AppError(code, String(cause), { cause });
   }
 }

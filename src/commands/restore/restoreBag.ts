@@ -1,0 +1,157 @@
+import { ArchiveEntryError } from '../../archive/archiveErrors';
+import { yieldBetweenBatches } from '../../archive/batches';
+import { closeAfter } from '../../archive/closeAfter';
+import { getMaxFileSize, sumFileSizes } from '../../archive/fileSizes';
+import { createByteCounter } from '../../archive/progress';
+import type { ArchivedFile, Bag } from '../../archive/readBag';
+import { replaceRowIds } from '../../archive/replaceRowIds';
+import { insertProjectRows } from '../../database/projectRows';
+import { findProject } from '../../database/projects';
+import { registerStoredFiles } from '../../database/storedFiles';
+import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
+import { listReferencedFiles } from '../../domain/projectRows';
+import type { StagedFile } from '../../domain/storedFile';
+import type { SqlExecutor } from '../../services/database';
+import type { Services } from '../../services/services';
+import { isFileIntact, isFileStored } from '../../storage/fileStore';
+import { requireFreeSpace, translateStorageErrors } from '../../storage/storageErrors';
+import { createStagingUri, discardTemporaryFile } from '../../storage/temporaryFiles';
+import { runWithTemporaryFile } from '../backup/runWithTemporaryFile';
+import { executeWrite } from '../support/executeWrite';
+import { getSeparateProjectId, matchProject } from './matchProject';
+
+export interface RestoredProject {
+  status: 'restored' | 'restored_separately' | 'already_present';
+  /** The project on this device. A separate project has another ID than its archive. */
+  projectId: string;
+  /** The number of files that were returned to an `already_present` project. */
+  repairedFileCount: number;
+  /** The number of the project's files that neither the archive nor this device holds. */
+  missingFileCount: number;
+}
+
+type Insertion = Pick<RestoredProject, 'status' | 'projectId'>;
+
+async function findIntactHashes(
+  services: Services,
+  bag: Bag,
+  signal: AbortSignal | undefined,
+): Promise<Set<string>> {
+  const intactHashes = new Set<string>();
+  for (const [index, file] of listReferencedFiles(bag.rows).entries()) {
+    throwIfCancelled(signal);
+    if (await isFileIntact(services.fileSystem, file)) {
+      intactHashes.add(file.sha256);
+    }
+    await yieldBetweenBatches(index + 1);
+  }
+  return intactHashes;
+}
+
+async function extractAndVerify(
+  { fileSystem }: Services,
+  file: ArchivedFile,
+  uri: string,
+  countBytes: (byteCount: number) => void,
+): Promise<void> {
+  await closeAfter(fileSystem.openForWriting(uri), (handle) =>
+    file.extract(async (bytes) => {
+      await handle.writeBytes(bytes);
+      countBytes(bytes.length);
+    }),
+  );
+  const sha256 = await fileSystem.hashFile(uri);
+  if (sha256 !== file.sha256) {
+    const message = `sha256 is ${sha256}, expected ${file.sha256}`;
+    throw new ArchiveEntryError('archive_hash_mismatch', file.path, message);
+  }
+}
+
+/** A deletion may have removed a file that was stored when the restore began. */
+async function requireStillStored(
+  services: Services,
+  files: readonly ArchivedFile[],
+): Promise<void> {
+  for (const [index, file] of files.entries()) {
+    if (!(await isFileStored(services.fileSystem, file))) {
+      throw new Error(`the file with sha256 ${file.sha256} was deleted during the restore`);
+    }
+    await yieldBetweenBatches(index + 1);
+  }
+}
+
+/** Matches the project again inside the transaction, so a stale inspection overwrites nothing. */
+async function insertUnlessPresent(
+  services: Services,
+  transaction: SqlExecutor,
+  bag: Bag,
+): Promise<Insertion> {
+  const match = await matchProject(transaction, bag);
+  if (match.status === 'identical') {
+    return { status: 'already_present', projectId: match.projectId };
+  }
+  if (match.status === 'new') {
+    await insertProjectRows(transaction, bag.rows);
+    return { status: 'restored', projectId: bag.rows.project.id };
+  }
+  // That ID is taken when an earlier separate copy of this archive was edited since.
+  const isIdTaken = (await findProject(transaction, getSeparateProjectId(bag))) !== null;
+  const projectId = isIdTaken ? services.generateId() : getSeparateProjectId(bag);
+  await insertProjectRows(transaction, replaceRowIds(bag.rows, projectId, services.generateId));
+  return { status: 'restored_separately', projectId };
+}
+
+/** Verifies every file of `bag`, then stores the absent files and the rows in one write. */
+export async function restoreBag(
+  services: Services,
+  bag: Bag,
+  progress: ProgressOptions,
+): Promise<RestoredProject> {
+  const intactHashes = await findIntactHashes(services, bag, progress.signal);
+  const presentFiles = bag.files.filter((file) => intactHashes.has(file.sha256));
+  const absentFiles = bag.files.filter((file) => !intactHashes.has(file.sha256));
+  await requireFreeSpace(
+    services,
+    Math.max(sumFileSizes(absentFiles), getMaxFileSize(presentFiles)),
+  );
+
+  const countBytes = createByteCounter(progress, sumFileSizes(bag.files));
+  for (const file of presentFiles) {
+    await runWithTemporaryFile(services, (uri) =>
+      extractAndVerify(services, file, uri, countBytes),
+    );
+  }
+
+  const stagedFiles: StagedFile[] = [];
+  let insertion: Insertion = { status: 'restored', projectId: bag.rows.project.id };
+  try {
+    await translateStorageErrors(services, 'io_failed', async () => {
+      for (const file of absentFiles) {
+        const stagedUri = await createStagingUri(services);
+        stagedFiles.push({ sha256: file.sha256, fileSize: file.fileSize, stagedUri });
+        await extractAndVerify(services, file, stagedUri, countBytes);
+      }
+    });
+    throwIfCancelled(progress.signal);
+    await executeWrite(
+      services,
+      async (transaction) => {
+        await requireStillStored(services, presentFiles);
+        // A row can reference only a registered hash, also when its file is missing.
+        await registerStoredFiles(transaction, [...bag.missingHashes]);
+        insertion = await insertUnlessPresent(services, transaction, bag);
+      },
+      { stagedFiles },
+    );
+  } catch (error) {
+    for (const { stagedUri } of stagedFiles) {
+      await discardTemporaryFile(services, stagedUri);
+    }
+    throw error;
+  }
+  return {
+    ...insertion,
+    repairedFileCount: insertion.status === 'already_present' ? stagedFiles.length : 0,
+    missingFileCount: [...bag.missingHashes].filter((sha256) => !intactHashes.has(sha256)).length,
+  };
+}

@@ -20,6 +20,9 @@ interface HtmlDocument {
 /** Shorter than the paper, so that rounding in a print engine never adds a blank page. */
 const SVG_HEIGHT = 822;
 
+/** Text is set this much larger and scaled back, because engines may round advances to pixels. */
+const TEXT_SCALE = 8;
+
 /** The pages have no absolute size: WebKit doubles or shrinks pages that are sized in mm or px. */
 const STYLE_SHEET = `
 @page { size: A4; margin: 0 }
@@ -46,7 +49,8 @@ function renderBoxAttributes({ x, y, width, height }: Box): string {
 
 function renderText({ x, y, text, style, anchor }: TextElement): string {
   const attributes =
-    `x="${x}" y="${y}" font-size="${style.fontSize}" fill="${style.color}"` +
+    `transform="translate(${x} ${y}) scale(${1 / TEXT_SCALE})"` +
+    ` font-size="${style.fontSize * TEXT_SCALE}" fill="${style.color}"` +
     (style.fontWeight === 'bold' ? ' font-weight="bold"' : '') +
     (style.font === 'monospace' ? ' class="monospace"' : '') +
     (anchor ? ` text-anchor="${anchor}"` : '');

@@ -3,7 +3,11 @@ import { AppError } from '../../domain/errors';
 import { throwIfCancelled } from '../../domain/progress';
 import type { ExportedFile } from '../../services/fileSharer';
 import type { Services } from '../../services/services';
-import { attemptCleanup, requireFreeSpace } from '../../storage/storageErrors';
+import {
+  attemptCleanup,
+  requireFreeSpace,
+  translateStorageErrors,
+} from '../../storage/storageErrors';
 import { createExportUri, discardTemporaryFile } from '../../storage/temporaryFiles';
 
 const BASE_TIMEOUT_MILLISECONDS = 60_000;
@@ -39,9 +43,15 @@ export async function printToFile(
   signal: AbortSignal | undefined,
 ): Promise<ExportedFile> {
   const { fileSystem } = services;
-  await requireFreeSpace(services, job.html.length);
+  const estimatedBytes = job.html.length;
+  await requireFreeSpace(services, estimatedBytes);
   throwIfCancelled(signal);
-  const printedUri = await printWithTimeout(services, job);
+  const printedUri = await translateStorageErrors(
+    services,
+    'export_failed',
+    () => printWithTimeout(services, job),
+    estimatedBytes,
+  );
   try {
     throwIfCancelled(signal);
     const fileSize = await fileSystem.getFileSize(printedUri);

@@ -27,7 +27,7 @@ export const pdfMessages = defineMessages({
     numberGapNote: 'Numbers that do not appear belonged to deleted drafts and are never reused.',
     column: {
       versionNo: 'No.',
-      versionAndState: 'No. and state',
+      versionAndState: 'Version',
       fileAndHash: 'File and SHA-256',
       fileHashAndMemo: 'File, SHA-256 and memo',
     },

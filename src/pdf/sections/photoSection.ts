@@ -29,26 +29,32 @@ const PHOTO_SIZE = { width: 156, height: 117 };
 const PHOTO_PITCH = PHOTO_SIZE.height + CARD_PADDING;
 const DETAIL_LINE_HEIGHT = 11;
 const HASH_DIGITS_PER_LINE = 16;
-const MAX_CAPTION_LINE_COUNT = 24;
+const HASH_MARGIN_TOP = 5;
+/** A longer caption continues in further boxes below its card, so that a card always fits a page. */
+const CAPTION_LINES_PER_BOX = 16;
 
-/** A card is never split, so a caption with too many line breaks is set as one paragraph. */
-function wrapCaption(caption: string): TextLine[] {
-  const maxWidth = CARD_WIDTH - 2 * CARD_PADDING;
-  const lines = createTextLines(caption, TEXT_STYLES.body, maxWidth);
-  return lines.length <= MAX_CAPTION_LINE_COUNT
-    ? lines
-    : createTextLines(caption.replace(/[\s\u0085]+/g, ' '), TEXT_STYLES.body, maxWidth);
-}
-
-function createDetailLines({ terms }: RecordContext, photo: Photo, side: PhotoSide): TextLine[] {
+function createDetailElements(
+  { terms }: RecordContext,
+  photo: Photo,
+  side: PhotoSide,
+  photoBox: Box,
+): PdfElement[] {
   const { localTime, utcOffset, source } = photo.captureTime;
-  const hashLines = splitHash(photo.sha256, HASH_DIGITS_PER_LINE);
-  return [
+  const timeLines = [
     { text: terms.side[side], style: TEXT_STYLES.strong },
     { text: localTime.replace('T', ' '), style: TEXT_STYLES.small },
     ...(utcOffset === null ? [] : [{ text: utcOffset, style: TEXT_STYLES.small }]),
     ...(source === 'import' ? [{ text: terms.importTime, style: TEXT_STYLES.smallStrong }] : []),
-    ...hashLines.map((text) => ({ text, style: TEXT_STYLES.hash })),
+  ];
+  const hashLines = splitHash(photo.sha256, HASH_DIGITS_PER_LINE).map((text) => ({
+    text,
+    style: TEXT_STYLES.hash,
+  }));
+  const column = { x: photoBox.x + photoBox.width + CARD_PADDING, lineHeight: DETAIL_LINE_HEIGHT };
+  const hashTop = photoBox.y + timeLines.length * DETAIL_LINE_HEIGHT + HASH_MARGIN_TOP;
+  return [
+    ...positionLines(timeLines, { ...column, top: photoBox.y }),
+    ...positionLines(hashLines, { ...column, top: hashTop }),
   ];
 }
 
@@ -70,43 +76,69 @@ function createImageElements(context: RecordContext, { sha256 }: Photo, box: Box
   ];
 }
 
-function createCardElements(
+function createPairElements(
   context: RecordContext,
   photoPair: RecordedPhotoPair,
-  cardBox: Box,
+  x: number,
+  top: number,
 ): PdfElement[] {
-  const x = cardBox.x + CARD_PADDING;
-  const photoElements = (['before', 'after'] as const).flatMap((side, sideIndex) => {
-    const y = cardBox.y + CARD_PADDING + sideIndex * PHOTO_PITCH;
+  return (['before', 'after'] as const).flatMap((side, sideIndex) => {
+    const photoBox = { x, y: top + sideIndex * PHOTO_PITCH, ...PHOTO_SIZE };
     return [
-      ...createImageElements(context, photoPair[side], { x, y, ...PHOTO_SIZE }),
-      ...positionLines(createDetailLines(context, photoPair[side], side), {
-        x: x + PHOTO_SIZE.width + CARD_PADDING,
-        top: y,
-        lineHeight: DETAIL_LINE_HEIGHT,
-      }),
+      ...createImageElements(context, photoPair[side], photoBox),
+      ...createDetailElements(context, photoPair[side], side, photoBox),
     ];
   });
-  const captionTop = cardBox.y + 2 * PHOTO_PITCH + CARD_PADDING;
-  return [
-    createOutline(cardBox, 'thin'),
-    ...photoElements,
-    ...positionLines(wrapCaption(photoPair.caption), { x, top: captionTop }),
-  ];
 }
 
-function createCardRow(context: RecordContext, photoPairs: readonly RecordedPhotoPair[]): Block {
-  const lineCount = Math.max(...photoPairs.map(({ caption }) => wrapCaption(caption).length));
+/** Creates one row of cards. `photoPairs` is empty for a row that only continues the captions. */
+function createCardRow(
+  context: RecordContext,
+  photoPairs: readonly RecordedPhotoPair[],
+  captions: readonly TextLine[][],
+): Block {
+  const lineCount = Math.max(...captions.map((lines) => lines.length));
+  const photosHeight = photoPairs.length === 0 ? 0 : 2 * PHOTO_PITCH;
   const captionHeight = lineCount === 0 ? 0 : lineCount * LINE_HEIGHT + CARD_PADDING;
-  const height = CARD_PADDING + 2 * PHOTO_PITCH + captionHeight;
+  const height = CARD_PADDING + photosHeight + captionHeight;
+
+  function createCard(captionLines: TextLine[], columnIndex: number, y: number): PdfElement[] {
+    const photoPair = photoPairs[columnIndex];
+    if (photoPair === undefined && captionLines.length === 0) {
+      return [];
+    }
+    const cardX = CONTENT_AREA.left + columnIndex * (CARD_WIDTH + CARD_GAP);
+    const x = cardX + CARD_PADDING;
+    const top = y + CARD_PADDING;
+    return [
+      createOutline({ x: cardX, y, width: CARD_WIDTH, height }, 'thin'),
+      ...(photoPair ? createPairElements(context, photoPair, x, top) : []),
+      ...positionLines(captionLines, { x, top: top + photosHeight }),
+    ];
+  }
+
   return {
     height,
-    createElements: (y) =>
-      photoPairs.flatMap((photoPair, columnIndex) => {
-        const x = CONTENT_AREA.left + columnIndex * (CARD_WIDTH + CARD_GAP);
-        return createCardElements(context, photoPair, { x, y, width: CARD_WIDTH, height });
-      }),
+    createElements: (top) => captions.flatMap((lines, index) => createCard(lines, index, top)),
   };
+}
+
+function* generateCardRows(
+  context: RecordContext,
+  photoPairs: readonly RecordedPhotoPair[],
+): Generator<Block> {
+  for (let pairIndex = 0; pairIndex < photoPairs.length; pairIndex += PAIRS_PER_ROW) {
+    const rowPairs = photoPairs.slice(pairIndex, pairIndex + PAIRS_PER_ROW);
+    const captions = rowPairs.map(({ caption }) =>
+      createTextLines(caption, TEXT_STYLES.body, CARD_WIDTH - 2 * CARD_PADDING),
+    );
+    const lineCount = Math.max(1, ...captions.map((lines) => lines.length));
+    for (let lineIndex = 0; lineIndex < lineCount; lineIndex += CAPTION_LINES_PER_BOX) {
+      const endIndex = lineIndex + CAPTION_LINES_PER_BOX;
+      const boxCaptions = captions.map((lines) => lines.slice(lineIndex, endIndex));
+      yield createCardRow(context, lineIndex === 0 ? rowPairs : [], boxCaptions);
+    }
+  }
 }
 
 function formatGroupLabel(
@@ -127,14 +159,12 @@ function* generateGroupBlocks(
   label: string,
   photoPairs: readonly RecordedPhotoPair[],
 ): Generator<Block> {
-  const continuedLabel = context.messages.continued(label);
+  const repeatedBlocks = [continuedHeading, createSubheading(context.messages.continued(label))];
   yield { ...createSubheading(label), createContinuation: () => [continuedHeading] };
-  for (let pairIndex = 0; pairIndex < photoPairs.length; pairIndex += PAIRS_PER_ROW) {
-    yield {
-      ...createCardRow(context, photoPairs.slice(pairIndex, pairIndex + PAIRS_PER_ROW)),
-      marginTop: pairIndex === 0 ? 0 : CARD_GAP,
-      createContinuation: () => [continuedHeading, createSubheading(continuedLabel)],
-    };
+  let marginTop = 0;
+  for (const cardRow of generateCardRows(context, photoPairs)) {
+    yield { ...cardRow, marginTop, createContinuation: () => repeatedBlocks };
+    marginTop = CARD_GAP;
   }
 }
 

@@ -11,10 +11,12 @@ const LABEL_COLUMN_WIDTH = 98;
 export function createTitleBlocks({ record, messages }: RecordContext): Block[] {
   const { name } = record.project;
   const fitsOneLine = wrapText(name, TEXT_STYLES.title, CONTENT_AREA.width).length === 1;
+  const nameStyle = fitsOneLine ? TEXT_STYLES.title : TEXT_STYLES.longTitle;
+  const nameLines = wrapText(name, nameStyle, CONTENT_AREA.width);
   return [
     createParagraph(messages.title, TEXT_STYLES.overline, 0),
-    createParagraph(name, fitsOneLine ? TEXT_STYLES.title : TEXT_STYLES.longTitle, 2),
-    createParagraph(messages.noGuarantee, TEXT_STYLES.secondary, 2),
+    ...nameLines.map((line) => createParagraph(line, nameStyle, 1)),
+    createParagraph(messages.noGuarantee, TEXT_STYLES.secondary, 3),
   ];
 }
 

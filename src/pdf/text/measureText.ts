@@ -36,7 +36,8 @@ const PATTERN_WIDTHS: readonly (readonly [pattern: RegExp, width: number])[] = [
   // Tamil, Telugu, Kannada, Malayalam, Sinhala, Myanmar and Khmer.
   [/[\u0B80-\u0DFF\u1000-\u109F\u1780-\u17FF]/u, 1.6],
   [/[\u00A0·‘’]/u, 0.35],
-  [/[“”–°²³]/u, 0.66],
+  // With lower-case Latin, Greek and Cyrillic letters, apart from the wide ones.
+  [/[“”–°²³ßðøđłα-υχа-ез-лн-ух-чъьэя]/u, 0.66],
 ];
 
 function estimateWidthInEm(codePoint: number, fontWeight: TextStyle['fontWeight']): number {

@@ -1,0 +1,43 @@
+import { defineMessages, formatEnglishCount } from '../defineMessages';
+
+export const pdfPreviewMessages = defineMessages({
+  en: {
+    title: 'PDF preview',
+    pageCount: (count: number) => formatEnglishCount(count, 'page'),
+    open: 'Open',
+    progressTitle: 'Creating the PDF',
+    progressBody: 'Preparing the photos and laying out the pages.',
+    page: (pageNo: number, pageCount: number) => `Page ${pageNo} of ${pageCount}`,
+    tapHint: 'Tap a page to zoom.',
+    zoomHint: 'Pinch or double-tap to zoom',
+    previousPage: 'Previous page',
+    nextPage: 'Next page',
+    unconfirmedTitle: 'Nothing is confirmed yet',
+    unconfirmedBody:
+      'The project details are labelled as unconfirmed, and drafts show only their number and time.',
+    renamedTitle: (recordedName: string) => `The PDF uses the name “${recordedName}”`,
+    renamedBody: 'It shows the project as it was at the latest confirmation.',
+    missingTitle: (count: number) => `${formatEnglishCount(count, 'file')} marked as missing`,
+    missingBody: 'The hash is still printed. Open the version or photo to put the file back.',
+    savedTo: (directoryName: string) => `Saved to ${directoryName}`,
+  },
+  ja: {
+    title: 'PDFプレビュー',
+    pageCount: (count) => `${count}ページ`,
+    open: '開く',
+    progressTitle: 'PDFを作成しています',
+    progressBody: '写真を準備して、ページを作成しています。',
+    page: (pageNo, pageCount) => `${pageNo} / ${pageCount}ページ`,
+    tapHint: 'ページをタップすると拡大できます。',
+    zoomHint: 'ピンチまたはダブルタップで拡大',
+    previousPage: '前のページ',
+    nextPage: '次のページ',
+    unconfirmedTitle: '確定した版がまだありません',
+    unconfirmedBody: '案件情報は未確定として記載され、下書きは版番号と日時のみ記載されます。',
+    renamedTitle: (recordedName) => `PDFの案件名は「${recordedName}」です`,
+    renamedBody: '最後に版を確定した時点の案件情報を記載しています。',
+    missingTitle: (count) => `見つからないファイルが${count}件あります`,
+    missingBody: 'ハッシュ値は記載されます。版または写真を開いて選び直すと元に戻せます。',
+    savedTo: (directoryName) => `「${directoryName}」に保存しました`,
+  },
+});

@@ -1,0 +1,88 @@
+import { defineMessages, formatEnglishCount } from '../defineMessages';
+
+export const restoreMessages = defineMessages({
+  en: {
+    title: 'Restore from a backup',
+    introTitle: 'Bring projects onto this phone',
+    introBody:
+      'Every file is checked against its hash, and nothing that is already here is overwritten.',
+    chooseFiles: 'Choose backups',
+    chooseHint: 'One or more ZIP files made by this app',
+    chooseOthers: 'Choose others',
+    readingTitle: 'Reading the backups',
+    restoringTitle: 'Checking and restoring',
+    contents: (docTypeCount: number, versionCount: number, photoPairCount: number) =>
+      [
+        formatEnglishCount(docTypeCount, 'type'),
+        formatEnglishCount(versionCount, 'version'),
+        formatEnglishCount(photoPairCount, 'photo pair'),
+      ].join(' · '),
+    choice: {
+      new: 'Restore this project',
+      identical: 'Restore any missing files',
+      different: 'Restore as a separate project',
+    },
+    reason: {
+      new: 'It is not on this phone yet.',
+      identical: 'It is already on this phone, with identical records.',
+      different: 'This project is already present, with different records.',
+    },
+    olderBackup: 'This is an older backup of a project that has a newer state.',
+    restore: (count: number) => `Restore ${formatEnglishCount(count, 'project')}`,
+    outcome: {
+      done: 'Restore finished',
+      cancelled: 'Restore cancelled',
+      partlyFailed: 'Some projects were not restored',
+      failed: 'Nothing was restored',
+    },
+    summary: (restoredCount: number, totalCount: number) =>
+      `${restoredCount} of ${formatEnglishCount(totalCount, 'backup')} checked and on this phone.`,
+    result: {
+      restored: 'Restored',
+      restored_separately: 'Restored as a separate project',
+      already_present: 'Already on this phone',
+      cancelled: 'Cancelled: not restored',
+    },
+    repairedFiles: (count: number) => `${formatEnglishCount(count, 'missing file')} put back`,
+  },
+  ja: {
+    title: 'バックアップから復元',
+    introTitle: '案件をこの端末に取り込む',
+    introBody:
+      'すべてのファイルをハッシュ値で照合します。端末にある記録を上書きすることはありません。',
+    chooseFiles: 'バックアップを選択',
+    chooseHint: 'このアプリで作成したZIPファイル（複数可）',
+    chooseOthers: '選び直す',
+    readingTitle: 'バックアップを読み込み中',
+    restoringTitle: '照合して復元しています',
+    contents: (docTypeCount, versionCount, photoPairCount) =>
+      `図書種別${docTypeCount}件 · 版${versionCount}件 · 是正写真${photoPairCount}組`,
+    choice: {
+      new: 'この案件を復元する',
+      identical: '見つからないファイルのみ復元する',
+      different: '別の案件として復元する',
+    },
+    reason: {
+      new: 'この端末にはまだありません。',
+      identical: '同じ内容の案件がこの端末にあります。',
+      different: '同じ案件がすでにありますが、内容が異なります。',
+    },
+    olderBackup: '同じ案件の、より新しい内容があります。',
+    restore: (count) => `${count}件を復元`,
+    outcome: {
+      done: '復元しました',
+      cancelled: '復元を中止しました',
+      partlyFailed: '復元できなかった案件があります',
+      failed: '復元できませんでした',
+    },
+    summary: (restoredCount, totalCount) =>
+      `${totalCount}件中${restoredCount}件の内容がこの端末にあります。`,
+    result: {
+      restored: '復元しました',
+      restored_separately: '別の案件として復元しました',
+      already_present: 'すでにこの端末にあります',
+      cancelled: '中止したため未復元',
+    },
+    repairedFiles: (count) => `見つからなかったファイル${count}件を元に戻しました`,
+  },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { getShortHash } from '../../domain/hash';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface FileSummaryLineProps {
+  file: { fileName: string; sha256: string; photoPairCount: number };
+}
+
+/** The last line of a version or snapshot card: file name, photo pair count and short hash. */
+export function FileSummaryLine({ file }: FileSummaryLineProps): ReactNode {
+  return (
+    <Row wrap spread>
+      <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle" style={styles.fileName}>
+        {file.fileName}
+      </Text>
+      <Row>
+        {file.photoPairCount > 0 && (
+          <Row gap={3}>
+            <Icon name="image-multiple-outline" size={14} />
+            <Text variant="secondary">{file.photoPairCount}</Text>
+          </Row>
+        )}
+        <Text variant="hash" color="secondaryText">
+          {getShortHash(file.sha256)}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ fileName: { flexGrow: 1, flexBasis: 128 } });

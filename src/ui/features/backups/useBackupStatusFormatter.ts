@@ -1,0 +1,25 @@
+import { backupMessages } from '../../../i18n/messages/backup';
+import type { BackupStatus } from '../../../queries/getProjectOverview';
+import { useMessages } from '../../hooks/useMessages';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import type { ColorRole } from '../../theme/colors';
+
+type BackupStatusFormatter = (status: BackupStatus | null) => {
+  detail: string;
+  detailColor: ColorRole;
+};
+
+/** Returns a function that gives the detail line of a list row for a project's last backup. */
+export function useBackupStatusFormatter(): BackupStatusFormatter {
+  const messages = useMessages(backupMessages);
+  const { formatDateTime } = useTimeFormatter();
+  return (status) => {
+    if (status === null) {
+      return { detail: messages.neverSaved, detailColor: 'warningText' };
+    }
+    const savedAt = formatDateTime(status.savedAt);
+    return status.hasChanged
+      ? { detail: messages.savedAndChanged(savedAt), detailColor: 'warningText' }
+      : { detail: messages.savedAndUnchanged(savedAt), detailColor: 'secondaryText' };
+  };
+}

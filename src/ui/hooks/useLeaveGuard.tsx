@@ -1,0 +1,55 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { commonMessages } from '../../i18n/messages/common';
+import { Button } from '../components/Button';
+import { Dialog } from '../overlays/Dialog';
+import { useOverlay } from '../overlays/OverlayProvider';
+import { useMessages } from './useMessages';
+
+interface LeaveGuardOptions {
+  prompt?: { title: string; body: string; stay: string; leave: string };
+  /** Runs when the user chooses to leave. */
+  onLeave?: () => void;
+}
+
+interface LeaveGuard {
+  /** Lets the next navigation pass without the prompt. Call it after a successful save. */
+  disableGuard: () => void;
+}
+
+/** While `isActive`, asks before the header button, Android back or iOS swipe-back leaves the screen. */
+export function useLeaveGuard(isActive: boolean, options: LeaveGuardOptions = {}): LeaveGuard {
+  const navigation = useNavigation();
+  const { showOverlay, hideOverlay } = useOverlay();
+  const { discardPrompt } = useMessages(commonMessages);
+  const { prompt = discardPrompt, onLeave } = options;
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(isActive, ({ data }) => {
+    if (isDisabledRef.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    function leaveScreen(): void {
+      hideOverlay();
+      onLeave?.();
+      navigation.dispatch(data.action);
+    }
+    showOverlay(
+      <Dialog
+        title={prompt.title}
+        body={prompt.body}
+        dismissLabel={prompt.stay}
+        action={<Button label={prompt.leave} variant="destructive" onPress={leaveScreen} />}
+      />,
+    );
+  });
+
+  return {
+    disableGuard: () => {
+      isDisabledRef.current = true;
+      // The prompt is open when the user pressed back during the save.
+      hideOverlay();
+    },
+  };
+}

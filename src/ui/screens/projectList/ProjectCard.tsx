@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react';
+import { projectListMessages } from '../../../i18n/messages/projectList';
+import { termMessages } from '../../../i18n/messages/terms';
+import type { ProjectSummary } from '../../../queries/listProjects';
+import { TouchableCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Stack';
+import { StateChip } from '../../components/StateChip';
+import { Text } from '../../components/Text';
+import { useMessages } from '../../hooks/useMessages';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { useAppNavigation } from '../../navigation/routes';
+
+export const ProjectCard = memo(function ProjectCard({
+  project,
+}: {
+  project: ProjectSummary;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const messages = useMessages(projectListMessages);
+  const terms = useMessages(termMessages);
+  const statusText = terms.projectStatus[project.status];
+  const updatedText = messages.updated(useTimeFormatter().formatShortDate(project.updatedAt));
+  const awaitsPhotos = project.status === 'open' && project.incompletePairCount > 0;
+  const photoReminder = awaitsPhotos && messages.afterPhotosToAdd(project.incompletePairCount);
+  const badgeTexts = project.badges.map(({ name, state }) => `${name} ${terms.state[state]}`);
+  return (
+    <TouchableCard
+      label={[project.name, statusText, project.site, ...badgeTexts, updatedText, photoReminder]}
+      onPress={() => navigation.navigate('Project', { projectId: project.id })}
+    >
+      <Column gap={2}>
+        <Row gap={12}>
+          <Text variant="heading" numberOfLines={3} fill>
+            {project.name}
+          </Text>
+          <Row gap={4}>
+            {project.status === 'closed' && <Icon name="archive-outline" size={14} />}
+            <Text variant="label" color="secondaryText">
+              {statusText}
+            </Text>
+          </Row>
+        </Row>
+        {project.site !== '' && (
+          <Row gap={4}>
+            <Icon name="map-marker-outline" size={14} />
+            <Text variant="secondary" numberOfLines={1}>
+              {project.site}
+            </Text>
+          </Row>
+        )}
+      </Column>
+      {project.badges.length > 0 && (
+        <Row wrap gap={6}>
+          {project.badges.map(({ name, state }, index) => (
+            <StateChip key={index} docTypeName={name} state={state} />
+          ))}
+        </Row>
+      )}
+      <Row wrap spread>
+        <Text variant="secondary">{updatedText}</Text>
+        {photoReminder && (
+          <Text variant="label" color="warningText">
+            {photoReminder}
+          </Text>
+        )}
+      </Row>
+    </TouchableCard>
+  );
+});

@@ -12,6 +12,7 @@ import {
   type ManifestEntry,
 } from './bagFiles';
 import { mapInBatches } from './batches';
+import { groupBy } from './groupBy';
 import { identifyProjectJson, parseProjectJson, type ProjectArchive } from './projectJson';
 import { validateProjectRows } from './validateProjectRows';
 import { normalizePath, type ZipEntry } from './zip/readZip';
@@ -135,7 +136,7 @@ export async function readBag(
   }
   const { rows, missingHashes } = await parseProjectJson(json);
   await validateProjectRows(rows);
-  const copiesByHash = Map.groupBy(manifest, (entry) => entry.sha256);
+  const copiesByHash = groupBy(manifest, (entry) => entry.sha256);
   const files = listReferencedFiles(rows)
     .filter((file) => !missingHashes.has(file.sha256))
     .map((file) => locateFile(entries, copiesByHash.get(file.sha256) ?? [], file));

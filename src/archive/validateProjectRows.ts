@@ -3,6 +3,7 @@ import { listPairPhotos } from '../domain/photoPair';
 import { listReferencedFiles, type ProjectRows } from '../domain/projectRows';
 import { createSearchKey } from '../domain/searchKey';
 import type { Version } from '../domain/version';
+import { groupBy } from './groupBy';
 import { indexRows, requireRule } from './rowRules';
 import { validateSnapshots } from './validateSnapshots';
 
@@ -47,7 +48,7 @@ function validateVersionHistory(docType: DocType, versions: readonly Version[]):
 
 function validateVersions({ docTypes, versions }: ProjectRows): void {
   const getDocType = indexRows(docTypes, 'docTypes');
-  const versionsByDocType = Map.groupBy(versions, (version) => getDocType(version.docTypeId));
+  const versionsByDocType = groupBy(versions, (version) => getDocType(version.docTypeId));
   versionsByDocType.forEach((history, docType) => validateVersionHistory(docType, history));
   const orderedVersions = docTypes.flatMap((docType) => versionsByDocType.get(docType) ?? []);
   requireRule(

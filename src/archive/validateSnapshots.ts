@@ -5,6 +5,7 @@ import type { ProjectRows } from '../domain/projectRows';
 import { parseSnapshotPayload, type Snapshot } from '../domain/snapshot';
 import type { Version } from '../domain/version';
 import { mapInBatches } from './batches';
+import { groupBy } from './groupBy';
 import { indexRows, parseValue, requireRule, runParser } from './rowRules';
 
 /** The payload's copies of the columns that confirming locks. */
@@ -43,7 +44,7 @@ function validatePayload(snapshot: Snapshot, version: Version, pairs: readonly P
 /** Replays the snapshots in order, and compares each with the rows that it locked. */
 export async function validateSnapshots(rows: ProjectRows): Promise<void> {
   const getVersion = indexRows(rows.versions, 'versions');
-  const pairsBySnapshotId = Map.groupBy(rows.photoPairs, (photoPair) => photoPair.snapshotId);
+  const pairsBySnapshotId = groupBy(rows.photoPairs, (photoPair) => photoPair.snapshotId);
   const confirmedVersionIds = new Set<string>();
   const confirmedVersionNoByDocTypeId = new Map<string, number>();
 

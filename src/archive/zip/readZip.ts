@@ -55,8 +55,12 @@ async function extractEntry(entry: FileEntry, path: string, writeBytes: ByteSink
   const writeOutput: ByteSink = (bytes) => writeBoundedBytes(bytes).catch(throwCallbackError);
   const write =
     compressionMethod === METHOD_DEFLATE ? createInflatingSink(writeOutput) : writeOutput;
+  const writable = new WritableStream({ write });
   try {
-    await entry.getData(new WritableStream({ write }), { passThrough: true, preventClose: true });
+    // Closing a failed stream would replace its error with a TypeError.
+    await entry.getData(writable, { passThrough: true, preventClose: true });
+    // The pipe ignores a failure of its last write; `ready` rejects with it.
+    await writable.getWriter().ready;
   } catch (cause) {
     throw cause instanceof CallbackError
       ? cause.cause

@@ -6,6 +6,7 @@ import {
   isSupersededBy,
   type Generation,
 } from '../../archive/generation';
+import { groupBy } from '../../archive/groupBy';
 import type { Bag } from '../../archive/readBag';
 import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
 import type { ProjectStatus } from '../../domain/project';
@@ -132,7 +133,7 @@ export async function inspectArchives(
     throw error;
   }
   const candidates = archives.filter((archive) => 'match' in archive);
-  const candidatesByProjectId = Map.groupBy(candidates, ({ summary }) => summary.projectId);
+  const candidatesByProjectId = groupBy(candidates, ({ summary }) => summary.projectId);
   return archives.map((archive) =>
     'match' in archive
       ? classifyCandidate(archive, candidatesByProjectId.get(archive.summary.projectId) ?? [])

@@ -12,7 +12,9 @@ import {
   restoreArchiveBytes,
 } from '../../../tests/support/archiveSupport';
 import { seedDraft, seedProject } from '../../../tests/support/builders';
-import { selectRows } from '../../../tests/support/testContext';
+import { readStorageState } from '../../../tests/support/storageState';
+import { createTestContext, selectRows } from '../../../tests/support/testContext';
+import { getPdfRecord } from '../../queries/getPdfRecord';
 import { closeProject, updateProject } from '../projects';
 import { deleteDraft } from '../versions';
 import { restoreArchives } from './restoreArchives';
@@ -33,6 +35,17 @@ describe('into an empty app', () => {
     });
     expect(await readRows(target, projectId)).toEqual(await readRows(source, projectId));
     expect(readStoredFiles(target)).toEqual(readStoredFiles(source));
+  });
+
+  it.each(['open', 'closed'])('gives identical PDF content for status %s', async (status) => {
+    const { source, target, projectId } = await createArchiveScenario();
+    if (status === 'closed') {
+      await closeProject(source.services, projectId);
+    }
+    await restoreArchiveBytes(target, await createArchiveBytes(source, projectId));
+    target.fakes.clock.timestamp = source.fakes.clock.timestamp;
+    const expectedRecord = await getPdfRecord(source.services, projectId);
+    expect(await getPdfRecord(target.services, projectId)).toEqual(expectedRecord);
   });
 
   it('leaves no staged or picked file', async () => {
@@ -207,4 +220,24 @@ it('fails when a file that it shares with another project is deleted meanwhile',
   const result = await restoreArchiveBytes(source, archive, { onProgress });
   expect(result).toMatchObject({ status: 'failed', error: { code: 'io_failed' } });
   expect(await selectRows(source, 'SELECT id FROM projects')).toHaveLength(1);
+});
+
+it.each([
+  ['disk I/O error', /^(io_failed|file_unreadable)$/],
+  ['ENOSPC', /^storage_full$/],
+])('changes nothing when any operation fails with "%s"', async (message, codePattern) => {
+  const { target: reference, archive } = await createArchiveScenario();
+  const pattern = /openFor|readBytes|writeBytes|hashFile|moveFile|INSERT|commit/;
+  reference.fakes.faults.operations.length = 0;
+  await restoreArchiveBytes(reference, archive);
+  const operations = reference.fakes.faults.operations.filter((name) => pattern.test(name));
+  expect(operations.length).toBeGreaterThan(50);
+  const target = await createTestContext();
+  const initialState = await readStorageState(target);
+  for (const skipCount of operations.keys()) {
+    target.fakes.faults.failOperation(pattern, message, { skipCount });
+    expect((await restoreArchiveBytes(target, archive)).error.code).toMatch(codePattern);
+    expect(await readStorageState(target)).toEqual(initialState);
+    expect(listTemporaryUris(target)).toEqual([]);
+  }
 });

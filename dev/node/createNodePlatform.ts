@@ -37,16 +37,15 @@ export async function createNodePlatform(rootDirectory: string): Promise<NodePla
   const pickedDirectory = new NodeDirectory(path.join(rootDirectory, 'picked'));
   const databasePath = fileSystem.getDocumentUri('logbook.db');
   const clock = new FakeClock();
+  // As on the phone, startup deletes the renderer output that a terminated process left.
+  const outputDirectory = fileSystem.getCacheUri('rendered');
+  await fileSystem.deleteDirectory(outputDirectory);
   for (const directory of [
     fileSystem.getDocumentUri(),
-    fileSystem.getCacheUri(),
+    outputDirectory,
     pickedDirectory.directoryPath,
   ]) {
     await mkdir(directory, { recursive: true });
-  }
-  async function createOutputUri(directoryName: string, extension: string): Promise<string> {
-    await fileSystem.createDirectory(fileSystem.getCacheUri(directoryName));
-    return fileSystem.getCacheUri(directoryName, randomUUID() + extension);
   }
   const platformServices: PlatformServices = {
     openDatabase: async () => new NodeDatabase(databasePath),
@@ -58,7 +57,7 @@ export async function createNodePlatform(rootDirectory: string): Promise<NodePla
     fileSharer: new FakeFileSharer(),
     imageProcessor: {
       async createJpeg(sourceUri, { maxEdgePixels, quality }) {
-        const uri = await createOutputUri('ImageManipulator', '.jpg');
+        const uri = path.join(outputDirectory, `${randomUUID()}.jpg`);
         await sharp(sourceUri, { failOn: 'error' })
           .autoOrient()
           .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
@@ -69,7 +68,7 @@ export async function createNodePlatform(rootDirectory: string): Promise<NodePla
     },
     pdfPrinter: {
       async printHtml(html) {
-        const uri = await createOutputUri('Print', '.pdf');
+        const uri = path.join(outputDirectory, `${randomUUID()}.pdf`);
         await writeFile(uri, html);
         return uri;
       },

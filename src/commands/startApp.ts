@@ -7,7 +7,7 @@ import type { PendingPhotoPair } from '../domain/photoPair';
 import type { Settings } from '../domain/settings';
 import type { PlatformServices, Services } from '../services/services';
 import { attemptCleanup, translateStorageErrors } from '../storage/storageErrors';
-import { deleteAllTemporaryFiles, deletePickedPhotos } from '../storage/temporaryFiles';
+import { deleteAllTemporaryFiles } from '../storage/temporaryFiles';
 import { deleteUnreferencedFiles } from './support/deleteUnreferencedFiles';
 
 export interface StartupResult {
@@ -37,10 +37,10 @@ export async function startApp(platformServices: PlatformServices): Promise<Star
     await attemptCleanup(services, () =>
       services.writeQueue.runExclusive(() => deleteUnreferencedFiles(services)),
     );
-    const pendingPhotoPair = await findPendingPhotoPair(database);
-    if (pendingPhotoPair === null) {
-      await attemptCleanup(services, () => deletePickedPhotos(services.fileSystem));
-    }
-    return { services, settings: await getSettings(database), pendingPhotoPair };
+    return {
+      services,
+      settings: await getSettings(database),
+      pendingPhotoPair: await findPendingPhotoPair(database),
+    };
   });
 }

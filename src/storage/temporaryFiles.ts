@@ -5,10 +5,6 @@ import { attemptCleanup } from './storageErrors';
 const STAGING_DIRECTORY = 'staging';
 const EXPORT_DIRECTORY = 'exports';
 
-/** Output directories of the Expo modules, which never delete what they write. */
-const NATIVE_OUTPUT_DIRECTORIES = ['DocumentPicker', 'ImageManipulator', 'Print'];
-const PHOTO_PICKER_DIRECTORY = 'ImagePicker';
-
 /** Returns an unused file URI whose parent directory exists. */
 export async function createStagingUri(
   { fileSystem, generateId }: Services,
@@ -37,12 +33,6 @@ export function discardTemporaryFile(services: Services, uri: string): Promise<v
 }
 
 export async function deleteAllTemporaryFiles(fileSystem: FileSystem): Promise<void> {
-  for (const directory of [STAGING_DIRECTORY, EXPORT_DIRECTORY, ...NATIVE_OUTPUT_DIRECTORIES]) {
-    await fileSystem.deleteDirectory(fileSystem.getCacheUri(directory));
-  }
-}
-
-/** Must not run while a photo form is pending: `getPendingPhoto` returns a file of this directory. */
-export function deletePickedPhotos(fileSystem: FileSystem): Promise<void> {
-  return fileSystem.deleteDirectory(fileSystem.getCacheUri(PHOTO_PICKER_DIRECTORY));
+  await fileSystem.deleteDirectory(fileSystem.getCacheUri(STAGING_DIRECTORY));
+  await fileSystem.deleteDirectory(fileSystem.getCacheUri(EXPORT_DIRECTORY));
 }

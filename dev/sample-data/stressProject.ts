@@ -104,7 +104,7 @@ async function addLongHistory(context: SampleContext, docTypeId: string): Promis
 /** Adds 30 pairs: 23 before the confirmation and 7 in an addendum. One photo is then deleted. */
 async function addManyPhotoPairs(context: SampleContext, docTypeId: string): Promise<void> {
   const { services } = context;
-  const longCaptions = [JAPANESE_TEXT, 'W', ENGLISH_TEXT, '🏠', 'a\n'].map((text) =>
+  const longCaptions = [JAPANESE_TEXT, 'W', ENGLISH_TEXT, '🏠', 'Joint taped\n'].map((text) =>
     repeatToLength(text, MAX_TEXT_LENGTH.caption),
   );
   const captions = [MARKUP_TEXT, '', ...longCaptions];

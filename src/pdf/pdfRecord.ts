@@ -31,7 +31,7 @@ export interface PdfPhotoGroup {
   photoPairs: RecordedPhotoPair[];
 }
 
-export interface PdfDocType {
+interface PdfDocType {
   name: string;
   confirmedVersion: RecordedVersion | null;
   /** Ordered by descending `versionNo`. */

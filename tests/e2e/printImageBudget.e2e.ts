@@ -23,11 +23,15 @@ let pdfPath: string;
 /** Noise compresses worse than a photograph: 400 of these derivatives take over 60 MB. */
 async function createNoisyProject(sampleContext: SampleContext) {
   const noise = { type: 'gaussian', mean: 128, sigma: 45 } as const;
-  const create = { width: 800, height: 600, channels: 3, background: 'grey', noise } as const;
-  const jpeg = await sharp({ create }).jpeg().toBuffer();
-  // Decoders ignore bytes after the image, so a suffix gives each photo its own hash.
-  const renderJpeg = async () =>
-    Buffer.concat([jpeg, Buffer.from(sampleContext.services.generateId())]);
+  const create = { width: 1200, height: 600, channels: 3, background: 'grey', noise } as const;
+  const { data, info } = await sharp({ create }).raw().toBuffer({ resolveWithObject: true });
+  // Each photo is a different crop, because Chromium embeds identical images only once.
+  let left = 0;
+  const renderJpeg = () => {
+    left += 1;
+    const region = { left, top: 0, width: 800, height: 600 };
+    return sharp(data, { raw: info }).extract(region).jpeg().toBuffer();
+  };
   const context = { ...sampleContext, renderJpeg };
   const projectId = await addSampleProject(context, { name: 'Maple Street House' });
   const docTypeId = await addSampleDocType(context, projectId, 'Drawings');

@@ -5,7 +5,7 @@ import { forEachInTimeSlices } from '../../pdf/forEachInTimeSlices';
 import type { PhotoFailure } from '../../pdf/sections/recordContext';
 import type { Services } from '../../services/services';
 import { loadDerivativeUri } from '../../storage/photoDerivatives';
-import { readJpegWithinLimit, type JpegFile } from './readJpegWithinLimit';
+import { createJpegReader, type JpegFile } from './createJpegReader';
 
 /** The limit for all JPEG data in one record. The printer receives it inside a single string. */
 const IMAGE_BUDGET_BYTES = 16 * 1024 * 1024;
@@ -37,6 +37,7 @@ export async function loadPdfPhotos(
   const imageUrisByHash = new Map<string, string>();
   const photoFailures = new Map<string, PhotoFailure>();
   const derivatives: Derivative[] = [];
+  const readJpeg = createJpegReader(services);
   let remainingBytes = budgetBytes;
   let completedStepCount = 0;
 
@@ -53,8 +54,7 @@ export async function loadPdfPhotos(
   async function readDerivative(derivative: Derivative, index: number): Promise<void> {
     const { sha256, uri } = derivative;
     const maxBytes = remainingBytes / (derivatives.length - index);
-    const base64 =
-      jpegsByHash.get(sha256) ?? (await readJpegWithinLimit(services, derivative, maxBytes));
+    const base64 = jpegsByHash.get(sha256) ?? (await readJpeg(derivative, maxBytes));
     remainingBytes -= (base64.length * 3) / 4;
     jpegsByHash.set(sha256, base64);
     imageUrisByHash.set(sha256, await fileSystem.getImageSourceUri(uri));

@@ -3,13 +3,13 @@ import type { TextStyle } from '../pdfPage';
 /** The area between the header and the footer. The wider left margin leaves room for binding. */
 export const CONTENT_AREA = { left: 52, right: 555, width: 503, top: 60, bottom: 772 } as const;
 
-/** Every text colour is dark enough to photocopy, and no colour carries meaning alone. */
+/** Every text and rule colour is dark enough to photocopy, and no colour carries meaning alone. */
 export const COLORS = {
   text: '#121A2B',
-  secondaryText: '#475166',
+  secondaryText: '#3D475C',
   accent: '#1D4ED8',
   error: '#9C1F18',
-  rule: '#A3ACBE',
+  rule: '#727D93',
   shading: '#EFF2F8',
 } as const;
 

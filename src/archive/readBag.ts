@@ -130,6 +130,10 @@ export async function readBag(
   const manifest = await readManifest(entries);
   const contentDigest = await hashBytes(jsonBytes);
   const expectedDigest = manifest.find(({ path }) => path === PROJECT_JSON_PATH)?.sha256;
+  if (expectedDigest === undefined) {
+    const message = `no line has the path ${PROJECT_JSON_PATH}`;
+    throw new ArchiveEntryError('archive_invalid_data', MANIFEST_PATH, message);
+  }
   if (contentDigest !== expectedDigest) {
     const message = `sha256 is ${contentDigest}, expected ${expectedDigest}`;
     throw new ArchiveEntryError('archive_hash_mismatch', PROJECT_JSON_PATH, message);

@@ -1,6 +1,7 @@
 import type { TempStream } from '@zip.js/zip.js';
 import type { FileReadHandle, FileSystem } from '../../services/fileSystem';
-import { CHUNK_BYTES } from './zipLibrary';
+
+const CHUNK_BYTES = 256 * 1024;
 
 /** Creates a stream that buffers its input in the file at `uri`, and replays it once closed. */
 export async function createSpoolStream(fileSystem: FileSystem, uri: string): Promise<TempStream> {

@@ -1,4 +1,5 @@
 import {
+  configure,
   Uint8ArrayReader,
   ZipWriter,
   type ZipWriterAddDataOptions,
@@ -9,11 +10,14 @@ import type { FileSystem } from '../../services/fileSystem';
 import { closeAfter } from '../closeAfter';
 import { getMaxFileSize, sumFileSizes } from '../fileSizes';
 import { createByteCounter } from '../progress';
+import { RangeReader } from './RangeReader';
 import { createSpoolStream } from './spoolFile';
-import { configureZipLibrary, RangeReader } from './zipLibrary';
+
+/** Without a JIT, the CRC-32 of one chunk takes about one frame. */
+const CHUNK_BYTES = 256 * 1024;
 
 /** A larger entry is buffered in the spool file, not in memory, until its CRC-32 is known. */
-const MAX_BUFFERED_ENTRY_BYTES = 8 * 1024 * 1024;
+const MAX_BUFFERED_ENTRY_BYTES = 1024 * 1024;
 
 /** An upper bound for the local and the central header of one entry. */
 const MAX_HEADER_BYTES = 1024;
@@ -77,7 +81,7 @@ export function writeZip(fileSystem: FileSystem, options: ZipOptions): Promise<v
     });
   }
 
-  configureZipLibrary();
+  configure({ chunkSize: CHUNK_BYTES, useWebWorkers: false });
   return closeAfter(fileSystem.openForWriting(outputUri), async (output) => {
     const writable = new WritableStream<Uint8Array>({ write: (chunk) => output.writeBytes(chunk) });
     const zipWriter = new ZipWriter(writable, createWriterOptions(date));

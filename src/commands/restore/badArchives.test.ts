@@ -128,6 +128,11 @@ it('a broken domain rule is archive_invalid_data', async () => {
   expect((await getRejection(bytes)).code).toBe('archive_invalid_data');
 });
 
+it.each(['', 'not a manifest\n'])('the manifest %j is archive_invalid_data', async (text) => {
+  const rejection = await getRejection(editTextFile(MANIFEST_PATH, () => text));
+  expect(rejection).toEqual({ code: 'archive_invalid_data', entryPath: MANIFEST_PATH });
+});
+
 describe('a path that leaves the bag', () => {
   it.each(['../a.txt', 'data/../../a.txt', '/etc/a.txt', 'C:\\a.txt', '..\\a.txt'])(
     'is rejected as the entry name %s',

@@ -1,12 +1,5 @@
-import { configure, Reader } from '@zip.js/zip.js';
+import { Reader } from '@zip.js/zip.js';
 import type { FileReadHandle } from '../../services/fileSystem';
-
-/** Without a JIT, the CRC-32 of one chunk takes about one frame. */
-export const CHUNK_BYTES = 256 * 1024;
-
-export function configureZipLibrary(): void {
-  configure({ chunkSize: CHUNK_BYTES, useWebWorkers: false });
-}
 
 /** Gives zip.js random access to a file. React Native's `Blob` cannot hold bytes from JavaScript. */
 export class RangeReader extends Reader<void> {

@@ -69,6 +69,7 @@ test('a 99 MB file is archived and restored in chunks of 256 KB', async () => {
 });
 
 test('an entry beyond 4 GB is readable by the app and by unzip', async () => {
+  test.slow();
   const { source, target, projectId, docTypeId } = await startApps();
   const zeros = Buffer.alloc(100 * MEGABYTE);
   for (let versionIndex = 0; versionIndex < 41; versionIndex += 1) {

@@ -17,7 +17,7 @@ import { discardPickedFile } from '../../storage/stageFile';
 import { matchProject, type ProjectMatch } from './matchProject';
 import { readPickedArchive } from './readPickedArchive';
 
-export interface ArchiveSummary {
+interface ArchiveSummary {
   projectId: string;
   projectName: string;
   projectStatus: ProjectStatus;

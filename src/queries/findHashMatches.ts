@@ -12,6 +12,7 @@ export interface HashMatch {
   versionId: string;
   versionNo: number;
   state: VersionState;
+  latestVersionNo: number;
   /** The version of the same type that is confirmed now. */
   confirmedVersion: { id: string; versionNo: number; confirmedAt: Timestamp } | null;
 }
@@ -29,6 +30,7 @@ export const FIND_HASH_MATCHES_SQL = `
   )
   SELECT kind, matches.sha256, projects.name AS projectName, doc_types.name AS docTypeName,
     version_id AS versionId, version_no AS versionNo, state,
+    (SELECT max(version_no) FROM versions WHERE doc_type_id = doc_types.id) AS latestVersionNo,
     (SELECT json_object('id', id, 'versionNo', version_no, 'confirmedAt', confirmed_at)
      FROM versions WHERE doc_type_id = doc_types.id AND state = 'confirmed') AS confirmedVersionJson
   FROM matches

@@ -53,7 +53,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  message: { paddingVertical: 8 },
+  message: { paddingVertical: 8, paddingHorizontal: 4 },
   texts: { alignSelf: 'stretch' },
-  content: { width: '100%', maxWidth: 360, alignSelf: 'center', paddingHorizontal: 16 },
+  content: { width: '100%', maxWidth: 360, alignSelf: 'center', paddingHorizontal: 12 },
 });

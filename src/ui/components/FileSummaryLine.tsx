@@ -16,7 +16,7 @@ export function FileSummaryLine({ file }: FileSummaryLineProps): ReactNode {
       <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle" style={styles.fileName}>
         {file.fileName}
       </Text>
-      <Row>
+      <Row gap={12}>
         {file.photoPairCount > 0 && (
           <Row gap={3}>
             <Icon name="image-multiple-outline" size={14} />

@@ -5,6 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
+import type { ZodString } from 'zod';
 import { countCodePoints, type TextIssue } from '../../domain/text';
 import { commonMessages } from '../../i18n/messages/common';
 import { useMessages } from '../hooks/useMessages';
@@ -13,15 +14,21 @@ import { TextField, type TextFieldProps } from './TextField';
 interface FormFieldProps<Values extends FieldValues> extends Omit<TextFieldProps, 'counter'> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
-  /** The limit that the counter shows. The form's schema enforces it. */
+  /** Built with `createTextSchema`. The command validates with the same schema. */
+  schema: ZodString;
+  /** The limit that the counter shows. `schema` enforces it. */
   maxLength: number;
 }
 
-/** A `TextField` bound to a form whose schema was built with `createTextSchema`. */
+/** A `TextField` bound to one value of a form. */
 export function FormField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactNode {
-  const { control, name, maxLength, ...textFieldProps } = props;
+  const { control, name, schema, maxLength, ...textFieldProps } = props;
   const common = useMessages(commonMessages);
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: (text) => schema.safeParse(text).error?.issues[0]?.message },
+  });
   const { ref: registerInput, value, onChange } = field;
   const [initialText] = useState<string>(value);
   const issueMessages: Record<string, string> = {

@@ -35,4 +35,7 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
+});

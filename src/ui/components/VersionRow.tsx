@@ -29,7 +29,9 @@ export function VersionRow(props: VersionRowProps): ReactNode {
   const isCompact = useIsCompactLayout();
   const content = (
     <>
-      <Text variant="emphasis">{terms.version(versionNo)}</Text>
+      <Text variant="emphasis" style={styles.number}>
+        {terms.version(versionNo)}
+      </Text>
       <Column fill gap={2} align="flex-start">
         {title !== undefined && (
           <Text numberOfLines={2} style={styles.text}>
@@ -63,6 +65,7 @@ export function VersionRow(props: VersionRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  number: { minWidth: 20, fontVariant: ['tabular-nums'] },
   dense: { gap: 8, paddingHorizontal: 12 },
   text: { alignSelf: 'stretch' },
 });

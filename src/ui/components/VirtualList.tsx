@@ -26,7 +26,9 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
   const { renderItem, itemGap = 12, bottomClearance = 0 } = props;
   const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN + bottomClearance;
   const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [props.scrollResetKey]);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [props.scrollResetKey]);
   return (
     <FlashList
       ref={listRef}

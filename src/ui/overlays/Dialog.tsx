@@ -68,7 +68,8 @@ export function Dialog(props: DialogProps): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   wrapper: { paddingHorizontal: 20, paddingVertical: 12 },
-  container: { flex: 1, shadowOpacity: 0 },
+  // On iOS, Paper stretches the inner view of a modal for `height` but not for `flex`.
+  container: { height: '100%', shadowOpacity: 0 },
   dialog: {
     flexShrink: 1,
     width: '100%',

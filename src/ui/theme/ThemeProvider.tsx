@@ -1,18 +1,19 @@
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import type { Settings } from '../../domain/settings';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
 const IsDarkContext = createContext(false);
 
-function createPaperTheme(isDark: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+/** Extends `DefaultTheme`, because importing `MD3DarkTheme` would bundle all of Paper. */
+function createPaperTheme(isDark: boolean): typeof DefaultTheme {
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       primaryContainer: colors.accentContainer,
       onPrimaryContainer: colors.accentText,

@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { docTypeNameSchema, isDocTypeNameTaken } from '../../../domain/docType';
 import { MAX_TEXT_LENGTH } from '../../../domain/limits';
 import { commonMessages } from '../../../i18n/messages/common';
@@ -17,8 +15,6 @@ import { useCommand } from '../../hooks/useCommand';
 import { useLanguage, useMessages } from '../../hooks/useMessages';
 import { Dialog } from '../../overlays/Dialog';
 import { useOverlay } from '../../overlays/OverlayProvider';
-
-const formSchema = z.object({ name: docTypeNameSchema });
 
 interface DocTypeNameDialogProps {
   /** Given when an existing type is renamed. */
@@ -41,7 +37,6 @@ export function DocTypeNameDialog({
     (name) => isNewType && !isDocTypeNameTaken(name, otherNames),
   );
   const form = useForm({
-    resolver: zodResolver(formSchema),
     defaultValues: { name: currentName ?? '' },
   });
   const saveCommand = useCommand(
@@ -55,7 +50,7 @@ export function DocTypeNameDialog({
     if (isDocTypeNameTaken(name, otherNames)) {
       form.setError('name', { message: describeErrorCode('doc_type_name_taken', language).title });
     } else {
-      saveCommand.run(name);
+      saveCommand.run(docTypeNameSchema.parse(name));
     }
   });
 
@@ -75,6 +70,7 @@ export function DocTypeNameDialog({
       <FormField
         control={form.control}
         name="name"
+        schema={docTypeNameSchema}
         label={messages.name}
         maxLength={MAX_TEXT_LENGTH.docTypeName}
         autoFocus={suggestedNames.length === 0}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ProjectFields } from '../../../domain/project';
 import { termMessages } from '../../../i18n/messages/terms';
-import { CardList } from '../../components/Card';
-import { FieldRow } from '../../components/FieldRow';
+import { FieldList } from '../../components/FieldList';
 import { useMessages } from '../../hooks/useMessages';
 
 interface ProjectFieldsCardProps {
@@ -19,12 +18,15 @@ export function ProjectFieldsCard({
 }: ProjectFieldsCardProps): ReactNode {
   const terms = useMessages(termMessages);
   return (
-    <CardList>
-      {includesName && <FieldRow label={terms.projectName} value={fields.name} />}
-      <FieldRow label={terms.site} value={fields.site} />
-      <FieldRow label={terms.client} value={fields.client} />
-      <FieldRow label={terms.notes} value={fields.notes} />
+    <FieldList
+      fields={[
+        { label: terms.projectName, value: includesName ? fields.name : null },
+        { label: terms.site, value: fields.site },
+        { label: terms.client, value: fields.client },
+        { label: terms.notes, value: fields.notes },
+      ]}
+    >
       {children}
-    </CardList>
+    </FieldList>
   );
 }

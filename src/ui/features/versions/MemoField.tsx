@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
 import { MAX_TEXT_LENGTH } from '../../../domain/limits';
 import { memoSchema } from '../../../domain/version';
 import { termMessages } from '../../../i18n/messages/terms';
@@ -9,12 +7,12 @@ import { versionMessages } from '../../../i18n/messages/versions';
 import { FormField } from '../../components/FormField';
 import { useMessages } from '../../hooks/useMessages';
 
-const formSchema = z.object({ memo: memoSchema });
-
-export type MemoValues = z.infer<typeof formSchema>;
+interface MemoValues {
+  memo: string;
+}
 
 export function useMemoForm(memo: string): UseFormReturn<MemoValues> {
-  return useForm({ resolver: zodResolver(formSchema), defaultValues: { memo } });
+  return useForm({ defaultValues: { memo } });
 }
 
 export function MemoField({
@@ -30,6 +28,7 @@ export function MemoField({
     <FormField
       control={form.control}
       name="memo"
+      schema={memoSchema}
       label={terms.differenceMemo}
       placeholder={messages.form.memoPlaceholder}
       maxLength={MAX_TEXT_LENGTH.memo}

@@ -2,32 +2,27 @@ import type { ReactNode } from 'react';
 import type { Version } from '../../../domain/version';
 import { commonMessages } from '../../../i18n/messages/common';
 import { termMessages } from '../../../i18n/messages/terms';
-import { CardList } from '../../components/Card';
-import { FieldRow } from '../../components/FieldRow';
+import { FieldList } from '../../components/FieldList';
 import { useMessages } from '../../hooks/useMessages';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 
-const TIME_FIELDS = ['addedAt', 'confirmedAt', 'supersededAt'] as const;
-
 interface VersionFieldsCardProps {
-  version: Pick<Version, 'memo' | (typeof TIME_FIELDS)[number]>;
+  version: Pick<Version, 'memo' | 'addedAt' | 'confirmedAt' | 'supersededAt'>;
 }
 
 export function VersionFieldsCard({ version }: VersionFieldsCardProps): ReactNode {
+  const { memo, addedAt, confirmedAt, supersededAt } = version;
   const terms = useMessages(termMessages);
   const common = useMessages(commonMessages);
   const { formatDateTime } = useTimeFormatter();
   return (
-    <CardList>
-      <FieldRow label={terms.memo} value={version.memo} placeholder={common.noMemo} />
-      {TIME_FIELDS.map((field) => {
-        const timestamp = version[field];
-        return (
-          timestamp !== null && (
-            <FieldRow key={field} label={terms[field]} value={formatDateTime(timestamp)} />
-          )
-        );
-      })}
-    </CardList>
+    <FieldList
+      fields={[
+        { label: terms.memo, value: memo, placeholder: common.noMemo },
+        { label: terms.addedAt, value: formatDateTime(addedAt) },
+        { label: terms.confirmedAt, value: confirmedAt && formatDateTime(confirmedAt) },
+        { label: terms.supersededAt, value: supersededAt && formatDateTime(supersededAt) },
+      ]}
+    />
   );
 }

@@ -27,13 +27,15 @@ function SingleMatchSummary({ match }: { match: HashMatch }): ReactNode {
     const body = messages.describeMatch(messages.photoOf[kind](versionName), projectName, '');
     return <StatusMessage icon="image-outline" title={messages.outcome.photo} body={body} />;
   }
+  const newerDraftNote =
+    match.latestVersionNo > match.versionNo ? messages.newerDraft(match.latestVersionNo) : '';
   const confirmedNote = confirmedVersion
     ? confirmedVersionIs(confirmedVersion.versionNo)
     : messages.nothingConfirmed;
   const body = messages.describeMatch(
     versionName,
     projectName,
-    state === 'confirmed' ? '' : confirmedNote,
+    state === 'confirmed' ? newerDraftNote : confirmedNote,
   );
   return <StatusMessage {...STATE_APPEARANCE[state]} title={messages.outcome[state]} body={body} />;
 }

@@ -13,15 +13,13 @@ import { Section } from '../../components/Section';
 import { Row } from '../../components/Stack';
 import { StateChip } from '../../components/StateChip';
 import { Text } from '../../components/Text';
-import { MemoField, useMemoForm, type MemoValues } from '../../features/versions/MemoField';
+import { MemoField, useMemoForm } from '../../features/versions/MemoField';
 import { useVersionHistory } from '../../hooks/sharedQueries';
-import { useCommand } from '../../hooks/useCommand';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useGeneratedId } from '../../hooks/useGeneratedId';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMessages } from '../../hooks/useMessages';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { useToast } from '../../overlays/ToastProvider';
+import type { RouteProps } from '../../navigation/routes';
 import { FileSection } from './FileSection';
 import { useStagedDocument } from './useStagedDocument';
 
@@ -45,25 +43,20 @@ function PreviousVersion({ version }: { version: Version }): ReactNode {
 
 function NewVersionForm({ docType, versions }: VersionHistory): ReactNode {
   const services = useServices();
-  const navigation = useAppNavigation();
   const messages = useMessages(versionMessages);
-  const showToast = useToast();
   const versionId = useGeneratedId();
   const form = useMemoForm('');
   const selection = useStagedDocument();
   const { stagedDocument } = selection;
-  const { disableGuard } = useLeaveGuard(form.formState.isDirty || stagedDocument !== null);
-
-  const saveCommand = useCommand(async ({ memo }: MemoValues) => {
-    if (stagedDocument === null) {
-      return;
-    }
-    await addVersion(services, { versionId, docTypeId: docType.id, stagedDocument, memo });
-    disableGuard();
-    showToast(messages.form.saved(docType.nextVersionNo));
-    navigation.goBack();
+  const submitProps = useFormSubmission({
+    form,
+    hasOtherInput: stagedDocument !== null,
+    saveValues:
+      stagedDocument &&
+      (({ memo }) =>
+        addVersion(services, { versionId, docTypeId: docType.id, stagedDocument, memo })),
+    successMessage: messages.form.saved(docType.nextVersionNo),
   });
-  const submitForm = form.handleSubmit(saveCommand.run);
 
   return (
     <Screen
@@ -75,9 +68,8 @@ function NewVersionForm({ docType, versions }: VersionHistory): ReactNode {
         actions={
           <Button
             label={messages.form.save}
-            isDisabled={stagedDocument === null}
-            isBusy={saveCommand.isRunning}
-            onPress={() => void submitForm()}
+
+            {...submitProps}
           />
         }
       >

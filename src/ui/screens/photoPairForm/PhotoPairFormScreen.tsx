@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { savePhotoPair } from '../../../commands/photoPairs';
 import { hasErrorCode } from '../../../domain/errors';
 import { MAX_TEXT_LENGTH } from '../../../domain/limits';
@@ -18,16 +16,13 @@ import { Screen } from '../../components/Screen';
 import { Footnote } from '../../components/Section';
 import { useVersionDetail } from '../../hooks/sharedQueries';
 import { useCommand } from '../../hooks/useCommand';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useGeneratedId } from '../../hooks/useGeneratedId';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMessages } from '../../hooks/useMessages';
 import { useServices } from '../../hooks/useServices';
 import type { RouteProps } from '../../navigation/routes';
-import { useToast } from '../../overlays/ToastProvider';
 import { PhotoSlotsCard } from './PhotoSlotsCard';
 import { usePhotoSlots, type PhotoSlots } from './usePhotoSlots';
-
-const formSchema = z.object({ caption: captionSchema });
 
 function ImportErrorNotice({ slots: { error, clearError } }: { slots: PhotoSlots }): ReactNode {
   const { device } = useServices();
@@ -49,19 +44,16 @@ function ImportErrorNotice({ slots: { error, clearError } }: { slots: PhotoSlots
 
 function PhotoPairForm({
   route,
-  navigation,
   detail,
 }: RouteProps<'PhotoPairForm'> & { detail: VersionDetail }): ReactNode {
   const services = useServices();
   const messages = useMessages(photoMessages).form;
   const terms = useMessages(termMessages);
-  const showToast = useToast();
   const generatedId = useGeneratedId();
   const { versionId, photoPairId = generatedId, pendingPair } = route.params;
   const savedPair = detail.photoPairs.find((pair) => pair.id === photoPairId);
   const initialValues = pendingPair ?? savedPair ?? { before: null, after: null, caption: '' };
   const form = useForm({
-    resolver: zodResolver(formSchema),
     defaultValues: { caption: initialValues.caption },
   });
   const slots = usePhotoSlots({
@@ -76,23 +68,17 @@ function PhotoPairForm({
   const hasImportTime = listPairPhotos(slots.photos).some(
     (photo) => photo.captureTime.source === 'import',
   );
-  const { disableGuard } = useLeaveGuard(
-    form.formState.isDirty || slots.hasUnsavedPhotos || isImporting,
-    {
-      onLeave: slots.discardPhotos,
-    },
-  );
-
-  const saveCommand = useCommand(async ({ caption }: z.infer<typeof formSchema>) => {
-    if (before === null) {
-      return;
-    }
-    await savePhotoPair(services, { photoPairId, versionId, before, after, caption });
-    disableGuard();
-    showToast(messages.saved);
-    navigation.goBack();
+  const submitProps = useFormSubmission({
+    form,
+    hasOtherInput: slots.hasUnsavedPhotos || isImporting,
+    saveValues:
+      before === null || isImporting
+        ? null
+        : ({ caption }) =>
+            savePhotoPair(services, { photoPairId, versionId, before, after, caption }),
+    successMessage: messages.saved,
+    onDiscard: slots.discardPhotos,
   });
-  const submitForm = form.handleSubmit(saveCommand.run);
 
   return (
     <Screen
@@ -104,19 +90,21 @@ function PhotoPairForm({
         actions={
           <Button
             label={before && !after ? messages.saveBeforeOnly : messages.savePair}
-            isDisabled={before === null || isImporting}
-            isBusy={saveCommand.isRunning}
-            onPress={() => void submitForm()}
+
+            {...submitProps}
           />
         }
       >
-        {pendingPair && <Notice tone="accent" icon="restore" title={messages.recovered} />}
+        {pendingPair && before && (
+          <Notice tone="accent" icon="restore" title={messages.recovered} />
+        )}
         <ImportErrorNotice slots={slots} />
         <PhotoSlotsCard slots={slots} />
         {hasImportTime && <Footnote>{messages.importTimeHint}</Footnote>}
         <FormField
           control={form.control}
           name="caption"
+          schema={captionSchema}
           label={terms.caption}
           placeholder={messages.captionPlaceholder}
           maxLength={MAX_TEXT_LENGTH.caption}

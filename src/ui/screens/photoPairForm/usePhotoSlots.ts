@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { discardPendingPhotoPair, savePendingPhotoPair } from '../../../commands/photoPairs';
 import { discardStagedFile, stagePhoto, type StagedPhoto } from '../../../commands/staging';
@@ -43,6 +44,8 @@ export function usePhotoSlots(options: PhotoSlotsOptions): PhotoSlots {
   const [hasUnsavedPhotos, setHasUnsavedPhotos] = useState(recoveredSide !== undefined);
   const [busySide, setBusySide] = useState<PhotoSide | null>(null);
   const stagedPhotosRef = useRef<StagedPhoto[]>([]);
+  // Orders a discard after a running import, which would otherwise persist the form again.
+  const [importLock] = useState(() => new Mutex());
 
   function changePhotos(nextPhotos: Photos): void {
     setPhotos(nextPhotos);
@@ -81,8 +84,12 @@ export function usePhotoSlots(options: PhotoSlotsOptions): PhotoSlots {
     }
   }
 
-  const importCommand = useCommand(importPhoto, { hasInlineError: true });
+  const importCommand = useCommand(
+    (request: PickRequest) => importLock.runExclusive(() => importPhoto(request)),
+    { hasInlineError: true },
+  );
   const discardCommand = useCommand(async () => {
+    await importLock.waitForUnlock();
     await discardPendingPhotoPair(services);
     for (const stagedPhoto of stagedPhotosRef.current) {
       await discardStagedFile(services, stagedPhoto);

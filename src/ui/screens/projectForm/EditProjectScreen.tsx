@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { updateProject } from '../../../commands/projects';
-import { getProjectFields, type Project, type ProjectFields } from '../../../domain/project';
+import { getProjectFields, type Project } from '../../../domain/project';
 import { commonMessages } from '../../../i18n/messages/common';
 import { describeErrorCode } from '../../../i18n/messages/errors';
 import { projectMessages } from '../../../i18n/messages/project';
@@ -16,42 +16,26 @@ import { Footnote } from '../../components/Section';
 import { ProjectFieldsCard } from '../../features/projects/ProjectFieldsCard';
 import { useDuplicateDialog } from '../../features/projects/useDuplicateDialog';
 import { useProjectOverview } from '../../hooks/sharedQueries';
-import { useCommand } from '../../hooks/useCommand';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useLanguage, useMessages } from '../../hooks/useMessages';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { useToast } from '../../overlays/ToastProvider';
+import type { RouteProps } from '../../navigation/routes';
 import { ProjectFieldInputs, useProjectForm } from './ProjectFieldInputs';
 
 function EditableProject({ project }: { project: Project }): ReactNode {
   const services = useServices();
-  const navigation = useAppNavigation();
   const messages = useMessages(projectFormMessages);
   const common = useMessages(commonMessages);
-  const showToast = useToast();
   const form = useProjectForm(getProjectFields(project));
-  const { disableGuard } = useLeaveGuard(form.formState.isDirty);
-
-  const saveCommand = useCommand(async (fields: ProjectFields) => {
-    await updateProject(services, { projectId: project.id, fields });
-    disableGuard();
-    showToast(messages.saved);
-    navigation.goBack();
+  const submitProps = useFormSubmission({
+    form,
+    saveValues: (fields) => updateProject(services, { projectId: project.id, fields }),
+    successMessage: messages.saved,
   });
-  const submitForm = form.handleSubmit(saveCommand.run);
 
   return (
     <Screen title={messages.editTitle} exit="close">
-      <FormContent
-        actions={
-          <Button
-            label={common.save}
-            isBusy={saveCommand.isRunning}
-            onPress={() => void submitForm()}
-          />
-        }
-      >
+      <FormContent actions={<Button label={common.save} {...submitProps} />}>
         <ProjectFieldInputs form={form} />
         <Footnote>{messages.snapshotHint}</Footnote>
       </FormContent>

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { createProject } from '../../../commands/projects';
-import type { ProjectFields } from '../../../domain/project';
 import { docTypeMessages } from '../../../i18n/messages/docTypes';
 import { projectFormMessages } from '../../../i18n/messages/projectForm';
 import { termMessages } from '../../../i18n/messages/terms';
@@ -11,14 +10,12 @@ import { ActionRow, ChoiceRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Footnote, Section } from '../../components/Section';
 import { DocTypeNameDialog } from '../../features/docTypes/DocTypeNameDialog';
-import { useCommand } from '../../hooks/useCommand';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useGeneratedId } from '../../hooks/useGeneratedId';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMessages } from '../../hooks/useMessages';
 import { useServices } from '../../hooks/useServices';
 import type { RouteProps } from '../../navigation/routes';
 import { useOverlay } from '../../overlays/OverlayProvider';
-import { useToast } from '../../overlays/ToastProvider';
 import { ProjectFieldInputs, useProjectForm } from './ProjectFieldInputs';
 
 interface DocTypeOption {
@@ -74,34 +71,23 @@ export function NewProjectScreen({ navigation }: RouteProps<'NewProject'>): Reac
   const services = useServices();
   const messages = useMessages(projectFormMessages);
   const { presets } = useMessages(docTypeMessages);
-  const showToast = useToast();
   const projectId = useGeneratedId();
   const form = useProjectForm({ name: '', site: '', client: '', notes: '' });
   const [editedOptions, setEditedOptions] = useState<DocTypeOption[] | null>(null);
   const options =
     editedOptions ?? Object.values(presets).map((name) => ({ name, isChecked: true }));
-  const { disableGuard } = useLeaveGuard(form.formState.isDirty || editedOptions !== null);
-
-  const saveCommand = useCommand(async (fields: ProjectFields) => {
-    const docTypeNames = options.filter((option) => option.isChecked).map((option) => option.name);
-    await createProject(services, { projectId, fields, docTypeNames });
-    disableGuard();
-    showToast(messages.created);
-    navigation.replace('Project', { projectId });
+  const docTypeNames = options.filter((option) => option.isChecked).map((option) => option.name);
+  const submitProps = useFormSubmission({
+    form,
+    hasOtherInput: editedOptions !== null,
+    saveValues: (fields) => createProject(services, { projectId, fields, docTypeNames }),
+    successMessage: messages.created,
+    onSaved: () => navigation.replace('Project', { projectId }),
   });
-  const submitForm = form.handleSubmit(saveCommand.run);
 
   return (
     <Screen title={messages.newTitle} exit="close">
-      <FormContent
-        actions={
-          <Button
-            label={messages.create}
-            isBusy={saveCommand.isRunning}
-            onPress={() => void submitForm()}
-          />
-        }
-      >
+      <FormContent actions={<Button label={messages.create} {...submitProps} />}>
         <ProjectFieldInputs form={form} />
         <DocTypeChecklist options={options} onChange={setEditedOptions} />
       </FormContent>

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { MAX_TEXT_LENGTH } from '../../../domain/limits';
@@ -9,7 +8,7 @@ import type { TextFieldProps } from '../../components/TextField';
 import { useMessages } from '../../hooks/useMessages';
 
 export function useProjectForm(defaultValues: ProjectFields): UseFormReturn<ProjectFields> {
-  return useForm({ resolver: zodResolver(projectFieldsSchema), defaultValues });
+  return useForm({ defaultValues });
 }
 
 export function ProjectFieldInputs({ form }: { form: UseFormReturn<ProjectFields> }): ReactNode {
@@ -30,6 +29,7 @@ export function ProjectFieldInputs({ form }: { form: UseFormReturn<ProjectFields
         {...getNextKeyProps('site')}
         control={control}
         name="name"
+        schema={projectFieldsSchema.shape.name}
         label={terms.projectName}
         maxLength={MAX_TEXT_LENGTH.projectName}
         autoCapitalize="words"
@@ -38,6 +38,7 @@ export function ProjectFieldInputs({ form }: { form: UseFormReturn<ProjectFields
         {...getNextKeyProps('client')}
         control={control}
         name="site"
+        schema={projectFieldsSchema.shape.site}
         label={terms.site}
         maxLength={MAX_TEXT_LENGTH.site}
         isOptional
@@ -46,6 +47,7 @@ export function ProjectFieldInputs({ form }: { form: UseFormReturn<ProjectFields
         {...getNextKeyProps('notes')}
         control={control}
         name="client"
+        schema={projectFieldsSchema.shape.client}
         label={terms.client}
         maxLength={MAX_TEXT_LENGTH.client}
         isOptional
@@ -53,6 +55,7 @@ export function ProjectFieldInputs({ form }: { form: UseFormReturn<ProjectFields
       <FormField
         control={control}
         name="notes"
+        schema={projectFieldsSchema.shape.notes}
         label={terms.notes}
         maxLength={MAX_TEXT_LENGTH.notes}
         isOptional

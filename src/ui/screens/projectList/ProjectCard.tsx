@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { projectListMessages } from '../../../i18n/messages/projectList';
 import { termMessages } from '../../../i18n/messages/terms';
 import type { ProjectSummary } from '../../../queries/listProjects';
@@ -30,11 +31,11 @@ export const ProjectCard = memo(function ProjectCard({
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     >
       <Column gap={2}>
-        <Row gap={12}>
+        <Row gap={12} align="flex-start">
           <Text variant="heading" numberOfLines={3} fill>
             {project.name}
           </Text>
-          <Row gap={4}>
+          <Row gap={4} style={styles.status}>
             {project.status === 'closed' && <Icon name="archive-outline" size={14} />}
             <Text variant="label" color="secondaryText">
               {statusText}
@@ -68,3 +69,5 @@ export const ProjectCard = memo(function ProjectCard({
     </TouchableCard>
   );
 });
+
+const styles = StyleSheet.create({ status: { paddingTop: 3 } });

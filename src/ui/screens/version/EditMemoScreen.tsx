@@ -8,32 +8,24 @@ import { Button } from '../../components/Button';
 import { FormContent } from '../../components/FormContent';
 import { ScreenFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
-import { MemoField, useMemoForm, type MemoValues } from '../../features/versions/MemoField';
+import { MemoField, useMemoForm } from '../../features/versions/MemoField';
 import { useVersionDetail } from '../../hooks/sharedQueries';
-import { useCommand } from '../../hooks/useCommand';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useMessages } from '../../hooks/useMessages';
 import { useServices } from '../../hooks/useServices';
-import { useAppNavigation, type RouteProps } from '../../navigation/routes';
-import { useToast } from '../../overlays/ToastProvider';
+import type { RouteProps } from '../../navigation/routes';
 
 function EditMemoForm({ docType, version }: VersionDetail): ReactNode {
   const services = useServices();
-  const navigation = useAppNavigation();
   const messages = useMessages(versionMessages);
   const terms = useMessages(termMessages);
   const common = useMessages(commonMessages);
-  const showToast = useToast();
   const form = useMemoForm(version.memo);
-  const { disableGuard } = useLeaveGuard(form.formState.isDirty);
-
-  const saveCommand = useCommand(async ({ memo }: MemoValues) => {
-    await updateMemo(services, { versionId: version.id, memo });
-    disableGuard();
-    showToast(messages.memoSaved);
-    navigation.goBack();
+  const submitProps = useFormSubmission({
+    form,
+    saveValues: ({ memo }) => updateMemo(services, { versionId: version.id, memo }),
+    successMessage: messages.memoSaved,
   });
-  const submitForm = form.handleSubmit(saveCommand.run);
 
   return (
     <Screen
@@ -41,15 +33,7 @@ function EditMemoForm({ docType, version }: VersionDetail): ReactNode {
       subtitle={terms.docTypeVersion(docType.name, version.versionNo)}
       exit="close"
     >
-      <FormContent
-        actions={
-          <Button
-            label={common.save}
-            isBusy={saveCommand.isRunning}
-            onPress={() => void submitForm()}
-          />
-        }
-      >
+      <FormContent actions={<Button label={common.save} {...submitProps} />}>
         <MemoField form={form} autoFocus />
       </FormContent>
     </Screen>

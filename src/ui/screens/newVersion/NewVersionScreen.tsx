@@ -52,9 +52,10 @@ function NewVersionForm({ docType, versions }: VersionHistory): ReactNode {
     form,
     hasOtherInput: stagedDocument !== null,
     saveValues:
-      stagedDocument &&
-      (({ memo }) =>
-        addVersion(services, { versionId, docTypeId: docType.id, stagedDocument, memo })),
+      stagedDocument === null
+        ? null
+        : ({ memo }) =>
+            addVersion(services, { versionId, docTypeId: docType.id, stagedDocument, memo }),
     successMessage: messages.form.saved(docType.nextVersionNo),
   });
 

@@ -29,6 +29,7 @@ CREATE TABLE doc_types (
   next_version_no INTEGER NOT NULL CHECK (next_version_no >= 1),
   UNIQUE (project_id, name_key)
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX doc_types_by_project ON doc_types (project_id, sort_order, name);
 
 CREATE TABLE versions (
   id TEXT PRIMARY KEY,
@@ -46,6 +47,7 @@ CREATE TABLE versions (
   UNIQUE (doc_type_id, version_no)
 ) STRICT, WITHOUT ROWID;
 CREATE UNIQUE INDEX versions_one_confirmed ON versions (doc_type_id) WHERE state = 'confirmed';
+CREATE INDEX versions_by_doc_type ON versions (doc_type_id, version_no, state);
 CREATE INDEX versions_by_project ON versions (project_id);
 CREATE INDEX versions_by_sha256 ON versions (sha256);
 

@@ -46,6 +46,16 @@ export class InMemoryDatabase implements Database {
     return new InMemoryDatabase(new sqlJs.Database(fileBytes));
   }
 
+  /** Returns the database file. sql.js reopens the connection, which resets its pragmas. */
+  exportBytes(): Uint8Array {
+    return this.sqlite.export();
+  }
+
+  /** Frees the WebAssembly memory, which is not garbage-collected. */
+  close(): void {
+    this.sqlite.close();
+  }
+
   execAsync(sql: string): Promise<void> {
     return this.connectionLock.runExclusive(() => this.executor.execAsync(sql));
   }

@@ -55,7 +55,7 @@ export function isCompletePair(photoPair: PhotoPair): photoPair is CompletePhoto
 }
 
 export function getPhotoPairStatus(
-  photoPair: PhotoPair,
+  photoPair: Pick<PhotoPair, 'snapshotId' | 'after'>,
   versionState: VersionState,
 ): PhotoPairStatus {
   if (photoPair.snapshotId !== null) {

@@ -1,6 +1,4 @@
 import { InMemoryDatabase } from '../../../../dev/fakes/InMemoryDatabase';
-import { readTables, selectColumn } from '../../../../tests/support/storageState';
-import { migrateDatabase } from '../../migrateDatabase';
 import {
   AFTER_HASH,
   BEFORE_HASH,
@@ -14,6 +12,8 @@ import {
   UNKNOWN_HASH,
   VALID_ROWS,
 } from '../../../../tests/support/rawRows';
+import { readTables, selectColumn } from '../../../../tests/support/storageState';
+import { migrateDatabase } from '../../migrateDatabase';
 
 const SET_CONFIRMED = `SET state = 'confirmed', confirmed_at = added_at`;
 const SET_SUPERSEDED = `SET state = 'superseded', superseded_at = added_at`;

@@ -12,7 +12,8 @@ export interface FileWriteHandle {
 
 /**
  * File access by URI. A destination's parent directory must exist, and an existing destination is
- * replaced. A picked file's URI is valid as the source of `copyFile` and `hashFile`.
+ * replaced. A picked file's URI is valid as the source of `copyFile`, `hashFile` and
+ * `openForReading`.
  */
 export interface FileSystem {
   /** Persistent. Its location can change when the app is updated, so never store the result. */

@@ -33,6 +33,7 @@ export interface PhotoPicker {
 
 /** A directory outside the app's sandbox that the user chose. */
 export interface PickedDirectory {
+  /** Empty when the provider does not reveal it. */
   readonly name: string;
   /** Lists complete files; the remains of an interrupted `saveFile` are omitted. */
   listFileNames(): Promise<string[]>;

@@ -19,7 +19,7 @@ export const pdfPreviewMessages = defineMessages({
     renamedBody: 'It shows the project as it was at the latest confirmation.',
     missingTitle: (count: number) => `${formatEnglishCount(count, 'file')} marked as missing`,
     missingBody: 'The hash is still printed. Open the version or photo to put the file back.',
-    savedTo: (directoryName: string) => `Saved to ${directoryName}`,
+    savedTo: (directoryName: string) => `Saved to ${directoryName || 'the chosen folder'}`,
   },
   ja: {
     title: 'PDFプレビュー',
@@ -38,6 +38,6 @@ export const pdfPreviewMessages = defineMessages({
     renamedBody: '最後に版を確定した時点の案件情報を記載しています。',
     missingTitle: (count) => `見つからないファイルが${count}件あります`,
     missingBody: 'ハッシュ値は記載されます。版または写真を開いて選び直すと元に戻せます。',
-    savedTo: (directoryName) => `「${directoryName}」に保存しました`,
+    savedTo: (directoryName) => `${directoryName || '選んだフォルダ'}に保存しました`,
   },
 });

@@ -48,7 +48,7 @@ export function PhotoThumbnail({ photo }: { photo: Photo }): ReactNode {
   const terms = useMessages(termMessages);
   const messages = useMessages(photoMessages);
   const { data: uri, isError } = useQuery({
-    queryKey: ['thumbnail', photo.sha256],
+    queryKey: ['thumbnail', photo],
     queryFn: () => getThumbnailSource(services, photo),
   });
   if (uri === null) {

@@ -50,9 +50,13 @@ export function defineProjectStates(text: AppText): AppStates {
       steps: [openHouse, selectPhotos, scrollToButton(photos.addToRecord)],
       expectedText: photos.status.unrecorded,
     },
-    'project-photos-before-only': {
-      steps: [openHouse, selectPhotos, scrollToButton(photos.addAfterPhoto)],
-      expectedText: photos.status.awaitingAfterPhoto,
+    'project-photos-recorded': {
+      steps: [
+        openHouse,
+        selectPhotos,
+        scrollToButton(`${photos.photoLabel.after}, ${sample.captions.insulationGap}`),
+      ],
+      expectedText: sample.captions.insulationGap,
     },
     'project-photos-missing': {
       steps: [deleteStoredFiles(), openHouse, selectPhotos],

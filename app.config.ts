@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 import englishStrings from './locales/en.json';
 import packageJson from './package.json';
 
@@ -28,6 +29,8 @@ const config: ExpoConfig = {
   slug: packageJson.name,
   version: packageJson.version,
   platforms: ['ios', 'android'],
+  // In landscape, a phone's keyboard leaves no room for a form.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   primaryColor: '#1D4ED8',
   icon: './assets/icon.png',
@@ -91,4 +94,13 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Otherwise a change of the system font size recreates the activity, which discards typed input. */
+const withFontScaleHandling: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (manifestConfig) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults);
+    const configChanges = new Set(activity.$['android:configChanges']?.split('|')).add('fontScale');
+    activity.$['android:configChanges'] = [...configChanges].join('|');
+    return manifestConfig;
+  });
+
+export default withFontScaleHandling(config);

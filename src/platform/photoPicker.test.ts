@@ -1,11 +1,13 @@
+import { reloadAppAsync } from 'expo';
 import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { createPhotoPicker } from './photoPicker';
+import { createPhotoPicker, reloadIfLaunchIsPending } from './photoPicker';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   getPendingResultAsync: jest.fn(),
@@ -113,3 +115,18 @@ test.each([null, CANCELLED, { code: 'ERR_FAILED_TO_PICK_MEDIA', message: 'failed
     expect(await createPhotoPicker().getPendingPhoto()).toBeNull();
   },
 );
+
+test('reloads the app when it remounts during a launch', async () => {
+  launchImageLibraryAsync.mockImplementation(async () => {
+    await reloadIfLaunchIsPending();
+    return CANCELLED;
+  });
+  await createPhotoPicker().pickPhoto('library');
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test('does not reload the app after a launch has settled', async () => {
+  await createPhotoPicker().pickPhoto('library');
+  await reloadIfLaunchIsPending();
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+});

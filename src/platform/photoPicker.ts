@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import * as ImagePicker from 'expo-image-picker';
 import { AppError, type ErrorCode } from '../domain/errors';
 import type { PhotoPicker, PhotoSource, PickedPhoto } from '../services/pickers';
@@ -13,6 +14,9 @@ const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
   exif: true,
 };
+
+/** Outlives a remount of the app, as the native module's own state does. */
+let isLaunchPending = false;
 
 function getPickedPhoto(result: ImagePicker.ImagePickerResult): PickedPhoto | null {
   const asset = result.assets?.[0];
@@ -52,16 +56,29 @@ async function pickPhoto(source: PhotoSource): Promise<PickedPhoto | null> {
   }
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  isLaunchPending = true;
   try {
     return getPickedPhoto(await launchPicker(PICKER_OPTIONS));
   } catch (cause) {
     throw new AppError(classifyLaunchError(source, cause), String(cause), { cause });
+  } finally {
+    isLaunchPending = false;
   }
 }
 
 async function getPendingPhoto(): Promise<PickedPhoto | null> {
   const result = await ImagePicker.getPendingResultAsync();
   return result && 'assets' in result ? getPickedPhoto(result) : null;
+}
+
+/**
+ * When Android destroys the activity behind a picker, the launch never settles and the native module
+ * cancels every later one. Only a reload resets it; the persisted photo form then reopens.
+ */
+export async function reloadIfLaunchIsPending(): Promise<void> {
+  if (isLaunchPending) {
+    await reloadAppAsync('a photo picker launch outlived its activity');
+  }
 }
 
 export function createPhotoPicker(): PhotoPicker {

@@ -98,3 +98,8 @@ test('installs the development variant beside the production app', () => {
   expect(development.config.android.package).not.toBe(production.config.android.package);
   expect(development.config.ios.bundleIdentifier).not.toBe(production.config.ios.bundleIdentifier);
 });
+
+test('keeps the Android activity when the system font size changes', () => {
+  const [activity] = production.manifest.application[0].activity;
+  expect(activity.$['android:configChanges'].split('|')).toContain('fontScale');
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   useController,
   type Control,
@@ -30,7 +30,6 @@ export function FormField<Values extends FieldValues>(props: FormFieldProps<Valu
     rules: { validate: (text) => schema.safeParse(text).error?.issues[0]?.message },
   });
   const { ref: registerInput, value, onChange } = field;
-  const [initialText] = useState<string>(value);
   const issueMessages: Record<string, string> = {
     required: common.required,
     too_long: common.tooLong(maxLength),
@@ -41,7 +40,7 @@ export function FormField<Values extends FieldValues>(props: FormFieldProps<Valu
     <TextField
       {...textFieldProps}
       ref={registerInput}
-      defaultValue={initialText}
+      text={value}
       onChangeText={onChange}
       counter={{ length: countCodePoints(value), maxLength }}
       errorMessage={issue === undefined ? undefined : (issueMessages[issue] ?? issue)}

@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../i18n/messages/errors';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useLanguage } from '../hooks/useMessages';
 import { TONES, type Tone } from '../theme/colors';
@@ -59,7 +60,7 @@ interface ErrorNoticeProps extends Pick<NoticeProps, 'action'> {
 export function ErrorNotice({ error, title, action }: ErrorNoticeProps): ReactNode {
   const description = describeError(error, useLanguage());
   const shownTitle = title ?? description.title;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(shownTitle), [shownTitle]);
+  useAnnouncement(shownTitle);
   return (
     <Notice
       tone="error"

@@ -1,6 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { commonMessages } from '../../i18n/messages/common';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useMessages } from '../hooks/useMessages';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/metrics';
 import { createStylesHook, useColors } from '../theme/ThemeProvider';
@@ -9,21 +10,38 @@ import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<
   ComponentProps<typeof TextInput>,
-  'value' | 'maxLength'
+  'value' | 'defaultValue' | 'maxLength'
 > {
   label: string;
+  /** The text that `onChangeText` last reported. Changing it does not change the input. */
+  text: string;
   isOptional?: boolean;
   counter?: { length: number; maxLength: number };
   errorMessage?: string;
 }
 
+/**
+ * Constant while the user types. React Native resets the input to its `defaultValue` whenever the text
+ * colour or font scale changes, so it takes the current text at those moments.
+ */
+function useDefaultValue(text: string): string {
+  const textStyleKey = `${useColors().text} ${useWindowDimensions().fontScale}`;
+  const [captured, setCaptured] = useState({ textStyleKey, text });
+  if (captured.textStyleKey !== textStyleKey) {
+    setCaptured({ textStyleKey, text });
+  }
+  return captured.text;
+}
+
 /** Uncontrolled and without `maxLength`, because either interrupts Japanese composition on iOS. */
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, isOptional, counter, errorMessage, style, ...inputProps } = props;
+  const { label, text, isOptional, counter, errorMessage, style, ...inputProps } = props;
   const styles = useStyles();
   const colors = useColors();
   const common = useMessages(commonMessages);
   const [isFocused, setIsFocused] = useState(false);
+  const defaultValue = useDefaultValue(text);
+  useAnnouncement(errorMessage);
   return (
     <Column gap={6}>
       <Row spread wrap style={styles.labelRow}>
@@ -42,6 +60,7 @@ export function TextField(props: TextFieldProps): ReactNode {
       </Row>
       <TextInput
         {...inputProps}
+        defaultValue={defaultValue}
         aria-label={label}
         accessibilityHint={errorMessage}
         placeholderTextColor={colors.secondaryText}

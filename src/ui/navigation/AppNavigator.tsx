@@ -34,6 +34,9 @@ import type { RouteParameters } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
+/** From iOS 26, swipe-back starts anywhere by default, which competes with panning zoomed content. */
+const PANNABLE_SCREEN = { fullScreenGestureEnabled: false };
+
 /** Reopens the photo form that was open when the previous process ended. */
 function createRecoveryState(pendingPair: PendingPhotoPair): InitialState {
   const { versionId, photoPairId } = pendingPair;
@@ -91,9 +94,17 @@ export function AppNavigator({ pendingPair }: { pendingPair: PendingPhotoPair | 
             <Stack.Screen name="EditMemo" component={EditMemoScreen} />
             <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="PhotoPairForm" component={PhotoPairFormScreen} />
-            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+            <Stack.Screen
+              name="PhotoViewer"
+              component={PhotoViewerScreen}
+              options={PANNABLE_SCREEN}
+            />
             <Stack.Screen name="Snapshot" component={SnapshotScreen} />
-            <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
+            <Stack.Screen
+              name="PdfPreview"
+              component={PdfPreviewScreen}
+              options={PANNABLE_SCREEN}
+            />
             <Stack.Screen name="CheckFile" component={CheckFileScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Storage" component={StorageScreen} />

@@ -31,8 +31,8 @@ export function Dialog(props: DialogProps): ReactNode {
     <Modal
       visible
       dismissable={false}
-      dismissableBackButton={!isBusy}
-      onDismiss={hideOverlay}
+      dismissableBackButton
+      onDismiss={isBusy ? undefined : hideOverlay}
       overlayAccessibilityLabel={common.close}
       style={styles.wrapper}
       contentContainerStyle={styles.container}

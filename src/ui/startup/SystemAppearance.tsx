@@ -1,10 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import type { PlatformServices } from '../../services/services';
+import { SystemBars } from '../components/SystemBars';
 import { useSettings } from '../hooks/useSettings';
-import { useColors, useIsDark } from '../theme/ThemeProvider';
+import { useColors } from '../theme/ThemeProvider';
 
-/** Applies the theme to what the system draws: status bar, keyboard, sheets and root view. */
+/** Applies the theme to what the system draws: bars, keyboard, sheets and root view. */
 export function SystemAppearance({
   platformServices,
 }: {
@@ -13,7 +13,6 @@ export function SystemAppearance({
   const { device, logger } = platformServices;
   const [{ appearance }] = useSettings();
   const { background } = useColors();
-  const isDark = useIsDark();
 
   useEffect(() => {
     device
@@ -21,5 +20,5 @@ export function SystemAppearance({
       .catch((error: unknown) => logger.logError('setAppearance failed', error));
   }, [device, logger, appearance, background]);
 
-  return <StatusBar style={isDark ? 'light' : 'dark'} />;
+  return <SystemBars />;
 }

@@ -79,7 +79,14 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.tile,
     backgroundColor: colors.neutralContainer,
   },
-  // Percentage padding is relative to the parent's width, so this sets a minimum aspect ratio.
-  minimumSize: { paddingTop: '75%' },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4, padding: 8 },
+  // The two children overlap, so the taller one sets the height.
+  minimumSize: { width: '100%', aspectRatio: 4 / 3, alignSelf: 'flex-start' },
+  content: {
+    width: '100%',
+    marginLeft: '-100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    padding: 8,
+  },
 }));

@@ -24,7 +24,6 @@ export function CheckFileForm({
   onPickFile,
 }: CheckFileFormProps): ReactNode {
   const messages = useMessages(checkFileMessages);
-  const [initialText] = useState(hashText);
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function submitHash(): void {
@@ -63,7 +62,7 @@ export function CheckFileForm({
       <TextField
         label={messages.hashLabel}
         placeholder={messages.hashPlaceholder}
-        defaultValue={initialText}
+        text={hashText}
         errorMessage={errorMessage}
         onChangeText={(text) => {
           setErrorMessage(undefined);
@@ -72,10 +71,10 @@ export function CheckFileForm({
         autoCapitalize="none"
         autoCorrect={false}
         multiline
-        style={hashText !== '' && styles.hashInput}
+        style={styles.hashInput}
       />
     </FormContent>
   );
 }
 
-const styles = StyleSheet.create({ hashInput: { fontFamily: MONOSPACE_FONT } });
+const styles = StyleSheet.create({ hashInput: { fontFamily: MONOSPACE_FONT, fontSize: 14 } });

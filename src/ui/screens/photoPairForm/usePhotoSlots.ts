@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
 import { discardPendingPhotoPair, savePendingPhotoPair } from '../../../commands/photoPairs';
 import { discardStagedFile, stagePhoto, type StagedPhoto } from '../../../commands/staging';
 import type { PendingPhotoPair, PhotoSide } from '../../../domain/photoPair';
@@ -36,7 +37,7 @@ export interface PhotoSlots {
   discardPhotos: () => void;
 }
 
-/** The form's two photos. The form is persisted around every picker, so it survives a termination. */
+/** The form's two photos. The form is persisted around pickers and on leaving the foreground. */
 export function usePhotoSlots(options: PhotoSlotsOptions): PhotoSlots {
   const { photoPairId, versionId, recoveredSide, getCaption } = options;
   const services = useServices();
@@ -104,6 +105,20 @@ export function usePhotoSlots(options: PhotoSlotsOptions): PhotoSlots {
       onRecover(recoveredSide);
     }
   }, [recoveredSide]);
+
+  const persistCommand = useCommand(() => persistForm('after', photos));
+  const onAppStateChange = useEffectEvent((appState: AppStateStatus) => {
+    // A running import has persisted the form already, together with its target slot.
+    if (appState !== 'active' && hasUnsavedPhotos && !importLock.isLocked()) {
+      persistCommand.run();
+    }
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      onAppStateChange(appState),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return {
     photos,

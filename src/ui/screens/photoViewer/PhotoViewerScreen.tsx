@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import type { Photo } from '../../../domain/photoPair';
@@ -17,6 +16,7 @@ import { Screen } from '../../components/Screen';
 import { scrollStyles } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Column } from '../../components/Stack';
+import { SystemBars } from '../../components/SystemBars';
 import { Text } from '../../components/Text';
 import { ZoomableView } from '../../components/ZoomableView';
 import { useRepairFile } from '../../features/files/useRepairFile';
@@ -102,7 +102,7 @@ export function PhotoViewerScreen({ route }: RouteProps<'PhotoViewer'>): ReactNo
   const availableSides = PHOTO_SIDES.filter((value) => photoPair[value] !== null);
   return (
     <DarkAppearance>
-      <StatusBar style="light" />
+      <SystemBars />
       <Screen title={messages.photoLabel[side]} subtitle={title} exit="close">
         <Column fill>
           <OriginalPhoto photo={photo} label={messages.photoLabel[side]} />

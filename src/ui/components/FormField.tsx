@@ -11,7 +11,10 @@ import { commonMessages } from '../../i18n/messages/common';
 import { useMessages } from '../hooks/useMessages';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormFieldProps<Values extends FieldValues> extends Omit<TextFieldProps, 'counter'> {
+interface FormFieldProps<Values extends FieldValues> extends Omit<
+  TextFieldProps,
+  'text' | 'counter'
+> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   /** Built with `createTextSchema`. The command validates with the same schema. */

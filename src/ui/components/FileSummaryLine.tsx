@@ -31,4 +31,4 @@ export function FileSummaryLine({ file }: FileSummaryLineProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fileName: { flexGrow: 1, flexBasis: 128 } });
+const styles = StyleSheet.create({ fileName: { flexGrow: 1, flexBasis: 80 } });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { splitHash } from '../../domain/hash';
 import { commonMessages } from '../../i18n/messages/common';
 import { useCommand } from '../hooks/useCommand';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useMessages } from '../hooks/useMessages';
 import { useServices } from '../hooks/useServices';
 import { useToast } from '../overlays/ToastProvider';
@@ -24,31 +25,41 @@ export function HashField({
 }): ReactNode {
   const { device } = useServices();
   const common = useMessages(commonMessages);
+  const isCompact = useIsCompactLayout();
   const showToast = useToast();
   const copyCommand = useCommand(async () => {
     await device.copyText(sha256);
     showToast(common.hashCopied);
   });
   return (
-    <Row gap={0} style={styles.field}>
-      <Column fill gap={2} accessible aria-label={`${label} ${sha256}`}>
-        <Text variant="secondary">{label}</Text>
-        <Row wrap gap={0}>
-          {splitHash(sha256, BLOCK_LENGTH).map((block, index) => (
-            <Text key={index} variant="hash">
-              {`${splitHash(block, GROUP_LENGTH).join(' ')}\u00A0`}
-            </Text>
-          ))}
-        </Row>
-      </Column>
-      <IconButton
-        icon="content-copy"
-        label={common.copyHash}
-        color="primary"
-        onPress={copyCommand.run}
-      />
-    </Row>
+    <Column gap={4} style={styles.field}>
+      <Text variant="secondary" aria-hidden>
+        {label}
+      </Text>
+      <Row wrap accessible aria-label={`${label} ${sha256}`} style={styles.digits}>
+        {splitHash(sha256, BLOCK_LENGTH).map((block, index) => (
+          <Text key={index} variant="hash" style={isCompact && styles.compactText}>
+            {splitHash(block, GROUP_LENGTH).join(' ')}
+          </Text>
+        ))}
+      </Row>
+      <View style={styles.copyButton}>
+        <IconButton
+          icon="content-copy"
+          iconSize={20}
+          label={common.copyHash}
+          color="primary"
+          onPress={copyCommand.run}
+        />
+      </View>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ field: { marginRight: -12 } });
+const styles = StyleSheet.create({
+  // Android ignores touches outside a parent's bounds, so the padding contains the button.
+  field: { marginTop: -14, paddingTop: 14, marginRight: -12, paddingRight: 12 },
+  copyButton: { position: 'absolute', top: 0, right: 0 },
+  digits: { rowGap: 0, columnGap: 7 },
+  compactText: { fontSize: 12 },
+});

@@ -9,14 +9,19 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   color?: ColorRole;
-  isDisabled?: boolean;
+  iconSize?: number;
   onPress: () => void;
 }
 
-export function IconButton({ icon, color = 'text', ...props }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  color = 'text',
+  iconSize = 24,
+  ...props
+}: IconButtonProps): ReactNode {
   return (
     <Touchable {...props} style={styles.button}>
-      <Icon name={icon} size={24} color={props.isDisabled ? 'outline' : color} />
+      <Icon name={icon} size={iconSize} color={color} />
     </Touchable>
   );
 }

@@ -20,10 +20,13 @@ interface LeaveGuard {
 /** While `isActive`, asks before the header button, Android back or iOS swipe-back leaves the screen. */
 export function useLeaveGuard(isActive: boolean, options: LeaveGuardOptions = {}): LeaveGuard {
   const navigation = useNavigation();
-  const { showOverlay, hideOverlay } = useOverlay();
+  const { showOverlay, hideOverlay, withdrawOverlay } = useOverlay();
   const { discardPrompt } = useMessages(commonMessages);
   const { prompt = discardPrompt, onLeave } = options;
   const isDisabledRef = useRef(false);
+  const promptRef = useRef<ReactNode>(null);
+  // The operation can finish, and the screen can close, while the prompt is open.
+  useEffect(() => () => withdrawOverlay(promptRef.current), [isActive, withdrawOverlay]);
 
   usePreventRemove(isActive, ({ data }) => {
     if (isDisabledRef.current) {
@@ -35,21 +38,20 @@ export function useLeaveGuard(isActive: boolean, options: LeaveGuardOptions = {}
       onLeave?.();
       navigation.dispatch(data.action);
     }
-    showOverlay(
+    promptRef.current = (
       <Dialog
         title={prompt.title}
         body={prompt.body}
         dismissLabel={prompt.stay}
         action={<Button label={prompt.leave} variant="destructive" onPress={leaveScreen} />}
-      />,
+      />
     );
+    showOverlay(promptRef.current);
   });
 
   return {
     disableGuard: () => {
       isDisabledRef.current = true;
-      // The prompt is open when the user pressed back during the save.
-      hideOverlay();
     },
   };
 }

@@ -67,7 +67,7 @@ export function Dialog(props: DialogProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  wrapper: { paddingHorizontal: 20, paddingVertical: 12 },
+  wrapper: { paddingHorizontal: 16, paddingVertical: 12 },
   // On iOS, Paper stretches the inner view of a modal for `height` but not for `flex`.
   container: { height: '100%', shadowOpacity: 0 },
   dialog: {

@@ -9,6 +9,8 @@ interface OverlayControls {
   /** Shows a dialog or a sheet above every screen, replacing the one that is shown. */
   showOverlay: (content: ReactNode) => void;
   hideOverlay: () => void;
+  /** Hides the overlay only if it still shows `content`. */
+  withdrawOverlay: (content: ReactNode) => void;
 }
 
 const OverlayContext = createContext<OverlayControls | null>(null);
@@ -30,6 +32,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
         setOverlay((previous) => ({ key: (previous?.key ?? 0) + 1, content }));
       },
       hideOverlay: () => setOverlay(null),
+      withdrawOverlay: (content) =>
+        setOverlay((shown) => (shown?.content === content ? null : shown)),
     }),
     [],
   );

@@ -58,6 +58,7 @@ export function CheckFileForm({
         label={messages.chooseFile}
         detail={messages.notKept}
         onPress={onPickFile}
+        style={styles.picker}
       />
       <TextField
         label={messages.hashLabel}
@@ -77,4 +78,7 @@ export function CheckFileForm({
   );
 }
 
-const styles = StyleSheet.create({ hashInput: { fontFamily: MONOSPACE_FONT, fontSize: 14 } });
+const styles = StyleSheet.create({
+  hashInput: { fontFamily: MONOSPACE_FONT, fontSize: 13, minHeight: 72 },
+  picker: { minHeight: 108 },
+});

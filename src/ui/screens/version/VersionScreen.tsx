@@ -66,6 +66,7 @@ function VersionContent({ detail }: { detail: VersionDetail }): ReactNode {
                 !isFileMissing && (
                   <IconButton
                     icon="share-variant-outline"
+                    iconSize={20}
                     label={messages.shareFile}
                     color="primary"
                     onPress={shareCommand.run}

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { commonMessages } from '../../i18n/messages/common';
 import { Button } from '../components/Button';
 import { Dialog } from '../overlays/Dialog';

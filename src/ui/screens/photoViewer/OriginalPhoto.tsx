@@ -105,7 +105,7 @@ export function OriginalPhoto({ label, ...props }: PhotoProps & { label: string 
             <Image
               source={{ uri }}
               accessible
-              alt={label}
+              accessibilityLabel={label}
               cachePolicy="none"
               contentFit="contain"
               style={size}

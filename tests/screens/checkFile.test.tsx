@@ -31,6 +31,14 @@ function expectOutcome(title: string, body: string) {
   expect(screen.getByText(body)).toBeOnTheScreen();
 }
 
+it('identifies the confirmed version, with no note when it is the latest', async () => {
+  await seedConfirmedVersion(context, docTypeId, { content: 'plan 1' });
+
+  await checkFile('plan 1');
+
+  expectOutcome('This is the confirmed version', 'Same file as Drawings v1 of Maple Street House.');
+});
+
 describe('a picked file', () => {
   beforeEach(async () => {
     const versionId = await seedConfirmedVersion(context, docTypeId, { content: 'plan 1' });
@@ -43,7 +51,11 @@ describe('a picked file', () => {
   });
 
   it.each([
-    ['plan 2', 'This is the confirmed version', 'Same file as Drawings v2 of Maple Street House.'],
+    [
+      'plan 2',
+      'This is the confirmed version',
+      'Same file as Drawings v2 of Maple Street House. A newer draft, v3, is not confirmed.',
+    ],
     [
       'plan 1',
       'This is an older version',

@@ -43,5 +43,9 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   projects: [createProject('ios', ALL_TESTS), createProject('android', PLATFORM_DEPENDENT_TESTS)],
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
+  // Every test file loads React Native again, and a worker does not release all of it.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
 };

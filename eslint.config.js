@@ -36,7 +36,7 @@ function restrictProperties(object, properties) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '.tools', '**/.expo', 'ios', 'android', 'test-results', 'coverage']),
+  globalIgnores(['dist', '**/.expo', 'ios', 'android', 'test-results', 'coverage']),
   expoConfig,
   {
     rules: {

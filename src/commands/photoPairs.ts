@@ -33,7 +33,7 @@ export interface PhotoPairInput {
   caption: string;
 }
 
-export function isStagedPhoto(photo: Photo): photo is StagedPhoto {
+function isStagedPhoto(photo: Photo): photo is StagedPhoto {
   return 'stagedUri' in photo;
 }
 

@@ -27,7 +27,7 @@ export type SnapshotPayload = z.infer<typeof snapshotPayloadSchema>;
 export type RecordedPhotoPair = SnapshotPayload['photoPairs'][number];
 
 /** A `photo_addendum` holds only the pairs that were recorded after the confirmation. */
-export type SnapshotKind = 'confirmation' | 'photo_addendum';
+type SnapshotKind = 'confirmation' | 'photo_addendum';
 
 export interface Snapshot {
   id: string;

@@ -4,7 +4,7 @@ import type { Timestamp } from '../domain/timestamp';
 import type { VersionState } from '../domain/version';
 import type { Services } from '../services/services';
 
-export interface DocTypeBadge {
+interface DocTypeBadge {
   name: string;
   /** The state of the type's highest-numbered version. */
   state: VersionState | 'none';

@@ -62,7 +62,7 @@ export async function cacheStagedDerivative(
 }
 
 /** Creates the upright, metadata-free JPEG of the image at `sourceUri` unless it is cached. */
-export async function ensureDerivative(
+async function ensureDerivative(
   services: Services,
   sha256: string,
   sourceUri: string,

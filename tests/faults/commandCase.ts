@@ -5,7 +5,7 @@ import { seedConfirmedVersion, seedDraft, seedPhotoPair, seedProject } from '../
 import { listReferencedHashes, readStorageState, readTables } from '../support/storageState';
 import { createTestContext, type TestContext } from '../support/testContext';
 
-export type RunCommand = (context: TestContext) => Promise<unknown>;
+type RunCommand = (context: TestContext) => Promise<unknown>;
 
 export interface CommandCase {
   name: string;

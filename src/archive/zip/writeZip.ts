@@ -2,21 +2,20 @@ import {
   configure,
   Uint8ArrayReader,
   ZipWriter,
-  type ZipWriterAddDataOptions,
+  type TempStream,
   type ZipWriterConstructorOptions,
 } from '@zip.js/zip.js';
-import type { ProgressOptions } from '../../domain/progress';
-import type { FileSystem } from '../../services/fileSystem';
+import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
+import type { FileReadHandle, FileSystem } from '../../services/fileSystem';
 import { closeAfter } from '../closeAfter';
-import { getMaxFileSize, sumFileSizes } from '../fileSizes';
+import { sumFileSizes } from '../fileSizes';
 import { createByteCounter } from '../progress';
 import { RangeReader } from './RangeReader';
-import { createSpoolStream } from './spoolFile';
 
 /** Without a JIT, the CRC-32 of one chunk takes about one frame. */
 const CHUNK_BYTES = 256 * 1024;
 
-/** A larger entry is buffered in the spool file, not in memory, until its CRC-32 is known. */
+/** A larger file is read twice instead of being held in memory until its CRC-32 is known. */
 const MAX_BUFFERED_ENTRY_BYTES = 1024 * 1024;
 
 /** An upper bound for the local and the central header of one entry. */
@@ -31,8 +30,6 @@ interface ZipOptions extends ProgressOptions {
   /** The modification date of every entry, as `YYYY-MM-DD`. */
   date: string;
   outputUri: string;
-  /** An unused URI. The caller deletes the file. */
-  spoolUri: string;
 }
 
 function createWriterOptions(date: string): ZipWriterConstructorOptions {
@@ -47,37 +44,68 @@ function createWriterOptions(date: string): ZipWriterConstructorOptions {
   };
 }
 
-/** Returns the free space that `writeZip` needs for its output and its spool file. */
+/**
+ * Takes the place of the buffer in which zip.js holds an entry while it computes the CRC-32. The data
+ * of an uncompressed entry equals its immutable source, so it is discarded and read again.
+ */
+function createRereadingStream(
+  fileSize: number,
+  readBytes: FileReadHandle['readBytes'],
+): TempStream {
+  let offset = 0;
+  async function enqueueChunk(controller: ReadableStreamDefaultController): Promise<void> {
+    const length = Math.min(CHUNK_BYTES, fileSize - offset);
+    controller.enqueue(await readBytes(offset, length));
+    offset += length;
+    if (offset === fileSize) {
+      controller.close();
+    }
+  }
+  return {
+    writable: new WritableStream(),
+    // A high-water mark of 0 defers the first read until zip.js has written the header.
+    readable: new ReadableStream({ pull: enqueueChunk }, { highWaterMark: 0 }),
+  };
+}
+
+/** Returns the free space that `writeZip` needs for its output. */
 export function estimateRequiredBytes(sources: readonly ZipSource[]): number {
-  return sumFileSizes(sources) + sources.length * MAX_HEADER_BYTES + getMaxFileSize(sources);
+  return sumFileSizes(sources) + sources.length * MAX_HEADER_BYTES;
 }
 
 /** Writes an uncompressed ZIP, with ZIP64 where needed. Its bytes depend on `sources` and `date` only. */
 export function writeZip(fileSystem: FileSystem, options: ZipOptions): Promise<void> {
-  const { sources, date, outputUri, spoolUri } = options;
+  const { sources, date, outputUri } = options;
   const countBytes = createByteCounter(options, sumFileSizes(sources));
-  const spoolOptions: ZipWriterAddDataOptions = {
-    createTempStream: () => createSpoolStream(fileSystem, spoolUri),
-  };
 
   async function addEntry(zipWriter: ZipWriter<unknown>, source: ZipSource): Promise<void> {
     const { path, fileSize } = source;
-    const entryOptions = fileSize > MAX_BUFFERED_ENTRY_BYTES ? spoolOptions : {};
     if ('bytes' in source) {
       countBytes(fileSize);
-      await zipWriter.add(path, new Uint8ArrayReader(source.bytes), entryOptions);
+      await zipWriter.add(path, new Uint8ArrayReader(source.bytes));
       return;
     }
-    await closeAfter(fileSystem.openForReading(source.uri), (input) => {
-      const reader = new RangeReader(fileSize, async (offset, length) => {
+    const { uri } = source;
+    await closeAfter(fileSystem.openForReading(uri), (input) => {
+      async function readChunk(offset: number, length: number): Promise<Uint8Array> {
+        throwIfCancelled(options.signal);
         const chunk = await input.readBytes(offset, length);
         if (chunk.length < length) {
-          throw new Error(`uri ${source.uri} is shorter than fileSize ${fileSize}`);
+          throw new Error(`uri ${uri} is shorter than fileSize ${fileSize}`);
         }
-        countBytes(length);
         return chunk;
+      }
+
+      const reader = new RangeReader(fileSize, (offset, length) => {
+        countBytes(length);
+        return readChunk(offset, length);
       });
-      return zipWriter.add(path, reader, entryOptions);
+      const createTempStream = (): TempStream => createRereadingStream(fileSize, readChunk);
+      return zipWriter.add(
+        path,
+        reader,
+        fileSize > MAX_BUFFERED_ENTRY_BYTES ? { createTempStream } : {},
+      );
     });
   }
 

@@ -13,7 +13,6 @@ import type { Services } from '../../services/services';
 import { getStoredFileUri, isFileIntact } from '../../storage/fileStore';
 import { requireFreeSpace } from '../../storage/storageErrors';
 import { hashBytes } from './hashBytes';
-import { runWithTemporaryFile } from './runWithTemporaryFile';
 
 /** The share of the progress that the native hashing takes. The CRC-32 pass takes the rest. */
 const VERIFICATION_SHARE = 0.05;
@@ -78,15 +77,12 @@ export async function writeArchive(
     getFileUri: (sha256) => getStoredFileUri(fileSystem, sha256),
   });
   await requireFreeSpace(services, estimateRequiredBytes(sources));
-  await runWithTemporaryFile(services, (spoolUri) =>
-    writeZip(fileSystem, {
-      sources,
-      date: getArchiveDate(plan.rows.project),
-      outputUri,
-      spoolUri,
-      ...scaleProgress(progress, VERIFICATION_SHARE, 1),
-    }),
-  );
+  await writeZip(fileSystem, {
+    sources,
+    date: getArchiveDate(plan.rows.project),
+    outputUri,
+    ...scaleProgress(progress, VERIFICATION_SHARE, 1),
+  });
   throwIfCancelled(progress.signal);
   const fileSize = await fileSystem.getFileSize(outputUri);
   if (fileSize === null) {

@@ -90,7 +90,7 @@ describe('a file that is too large to buffer in memory', () => {
     archive = await createArchiveBytes(source, projectId);
   });
 
-  it('passes through the spool file unchanged', () => {
+  it('is archived unchanged', () => {
     const entry = unzipSync(archive)['data/documents/01_Drawings/v001_Draft_plan.pdf'];
     expect(hashContent(entry)).toBe(hashContent(content));
   });
@@ -101,7 +101,7 @@ describe('a file that is too large to buffer in memory', () => {
     expect(result).toMatchObject({ status: 'restored' });
   });
 
-  it('leaves no spool file after a cancellation', async () => {
+  it('leaves no temporary file after a cancellation', async () => {
     const options = { projectId, language: 'en', ...cancelAtProgress(0.5) } as const;
     await expect(createProjectArchive(source.services, options)).rejects.toMatchObject({
       code: 'cancelled',
@@ -109,7 +109,15 @@ describe('a file that is too large to buffer in memory', () => {
     expect(listTemporaryUris(source)).toEqual([]);
   });
 
-  it('reports storage_full when the spool file fills the storage', async () => {
+  it('fails the archive when its second read fails', async () => {
+    // The CRC-32 pass takes 12 reads of 256 KB.
+    source.fakes.faults.failOperation(/readBytes/, undefined, { skipCount: 23 });
+    await expect(createArchiveBytes(source, projectId)).rejects.toMatchObject({
+      code: 'io_failed',
+    });
+  });
+
+  it('reports storage_full when its data fills the storage', async () => {
     source.fakes.faults.failOperation(/writeBytes/, 'ENOSPC', { skipCount: 30 });
     await expect(createArchiveBytes(source, projectId)).rejects.toMatchObject({
       code: 'storage_full',

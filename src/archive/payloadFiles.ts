@@ -3,10 +3,10 @@ import { getPhotoExtension, type Photo, type PhotoPair, type PhotoSide } from '.
 import type { ProjectRows } from '../domain/projectRows';
 import type { Language } from '../domain/settings';
 import type { StoredFile } from '../domain/storedFile';
+import { mapInTimeSlices } from '../domain/timeSlices';
 import type { Version } from '../domain/version';
 import { archiveContentMessages } from '../i18n/messages/archiveContent';
 import { termMessages } from '../i18n/messages/terms';
-import { mapInBatches } from './batches';
 import { indexRows } from './rowRules';
 
 // Both are well below 255 bytes, because Windows limits a whole path to 260 characters.
@@ -84,7 +84,7 @@ export async function listPayloadFiles(
   }
 
   return {
-    documents: await mapInBatches(rows.versions, createDocumentFile),
-    photos: (await mapInBatches(rows.photoPairs, listPhotoFiles)).flat(),
+    documents: await mapInTimeSlices(rows.versions, createDocumentFile),
+    photos: (await mapInTimeSlices(rows.photoPairs, listPhotoFiles)).flat(),
   };
 }

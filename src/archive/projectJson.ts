@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { AppError } from '../domain/errors';
 import { sha256Schema } from '../domain/hash';
 import { listReferencedFiles, type ProjectRows } from '../domain/projectRows';
-import { mapInBatches } from './batches';
+import { mapInTimeSlices } from '../domain/timeSlices';
 import { parseValue, requireRule } from './rowRules';
 import {
   closureBundleSchema,
@@ -41,7 +41,7 @@ const missingFilesSchema = z.object({ missingFiles: z.array(sha256Schema) });
 async function parseRows(input: unknown): Promise<ProjectRows> {
   const { project, closureBundle, ...lists } = parseValue(rowListsSchema, input, 'json');
   function parseList<Row>(listName: keyof typeof lists, schema: z.ZodType<Row>): Promise<Row[]> {
-    return mapInBatches(lists[listName], (row, index) =>
+    return mapInTimeSlices(lists[listName], (row, index) =>
       parseValue(schema, row, `${listName}.${index}`),
     );
   }

@@ -2,6 +2,7 @@ import { AppError } from '../domain/errors';
 import { MAX_FILE_BYTES } from '../domain/limits';
 import { listReferencedFiles } from '../domain/projectRows';
 import type { StoredFile } from '../domain/storedFile';
+import { mapInTimeSlices } from '../domain/timeSlices';
 import { ArchiveEntryError } from './archiveErrors';
 import {
   MANIFEST_PATH,
@@ -11,7 +12,6 @@ import {
   type BytesHasher,
   type ManifestEntry,
 } from './bagFiles';
-import { mapInBatches } from './batches';
 import { groupBy } from './groupBy';
 import { identifyProjectJson, parseProjectJson, type ProjectArchive } from './projectJson';
 import { validateProjectRows } from './validateProjectRows';
@@ -86,7 +86,7 @@ async function readTextFileBytes(entries: BagEntries, path: string): Promise<Uin
 
 async function readManifest(entries: BagEntries): Promise<ManifestEntry[]> {
   const text = new TextDecoder().decode(await readTextFileBytes(entries, MANIFEST_PATH));
-  return mapInBatches(parseManifest(text), (entry) => {
+  return mapInTimeSlices(parseManifest(text), (entry) => {
     const path = normalizePath(entry.path);
     requireSafePath(path);
     return { ...entry, path };

@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
 import { formatRecordId } from '../domain/project';
 import type { Language } from '../domain/settings';
+import { mapInTimeSlices } from '../domain/timeSlices';
 import { getWallClockTime, type Timestamp, type WallClockTime } from '../domain/timestamp';
 import { archiveContentMessages } from '../i18n/messages/archiveContent';
 import { termMessages } from '../i18n/messages/terms';
-import { mapInBatches } from './batches';
 import type { DocumentFile, PhotoFile } from './payloadFiles';
 import type { ProjectArchive } from './projectJson';
 import { indexRows } from './rowRules';
@@ -34,7 +34,7 @@ function formatCsvLine(values: (string | number)[]): string {
 }
 
 async function formatCsv<Row>(rows: readonly Row[], columns: Column<Row>[]): Promise<string> {
-  const lines = await mapInBatches(rows, (row) =>
+  const lines = await mapInTimeSlices(rows, (row) =>
     formatCsvLine(columns.map(([, getValue]) => getValue(row))),
   );
   return formatWindowsText([formatCsvLine(columns.map(([heading]) => heading)), ...lines]);

@@ -3,8 +3,8 @@ import type { PhotoPair } from '../domain/photoPair';
 import { projectFieldsSchema } from '../domain/project';
 import type { ProjectRows } from '../domain/projectRows';
 import { parseSnapshotPayload, type Snapshot } from '../domain/snapshot';
+import { mapInTimeSlices } from '../domain/timeSlices';
 import type { Version } from '../domain/version';
-import { mapInBatches } from './batches';
 import { groupBy } from './groupBy';
 import { indexRows, parseValue, requireRule, runParser } from './rowRules';
 
@@ -61,7 +61,7 @@ export async function validateSnapshots(rows: ProjectRows): Promise<void> {
     confirmedVersionIds.add(version.id);
   }
 
-  await mapInBatches(rows.snapshots, (snapshot, index) => {
+  await mapInTimeSlices(rows.snapshots, (snapshot, index) => {
     const { id, sequenceNo, kind } = snapshot;
     const version = getVersion(snapshot.versionId);
     requireRule(

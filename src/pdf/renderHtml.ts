@@ -1,5 +1,5 @@
 import type { Language } from '../domain/settings';
-import { forEachInTimeSlices } from './forEachInTimeSlices';
+import { forEachInTimeSlices } from '../domain/timeSlices';
 import {
   PAGE_SIZE,
   type Box,

@@ -1,7 +1,7 @@
 import { ERR_SPLIT_ZIP_FILE, ZipReader, type Entry } from '@zip.js/zip.js';
 import { AppError } from '../../domain/errors';
+import { mapInTimeSlices } from '../../domain/timeSlices';
 import type { FileReadHandle } from '../../services/fileSystem';
-import { yieldBetweenBatches } from '../batches';
 import { extractEntry, type ByteSink } from './extractEntry';
 import { RangeReader } from './RangeReader';
 
@@ -41,12 +41,8 @@ async function readCentralDirectory(handle: FileReadHandle, fileSize: number): P
   });
   // macOS writes UTF-8 names without the flag that declares them.
   const zipReader = new ZipReader(reader, { filenameEncoding: 'utf-8' });
-  const entries: Entry[] = [];
   try {
-    for await (const entry of zipReader.getEntriesGenerator()) {
-      entries.push(entry);
-      await yieldBetweenBatches(entries.length);
-    }
+    return await mapInTimeSlices(zipReader.getEntriesGenerator(), (entry) => entry);
   } catch (cause) {
     if (cause instanceof ReadError) {
       throw cause.cause;
@@ -55,7 +51,6 @@ async function readCentralDirectory(handle: FileReadHandle, fileSize: number): P
     const code = isSplit ? 'archive_unsupported_zip' : 'archive_truncated';
     throw new AppError(code, String(cause), { cause });
   }
-  return entries;
 }
 
 /** Lists the files of a ZIP from its central directory. They are readable while `handle` is open. */

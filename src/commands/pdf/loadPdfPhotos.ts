@@ -1,7 +1,7 @@
 import { hasErrorCode } from '../../domain/errors';
 import type { ProgressOptions } from '../../domain/progress';
 import type { StoredFile } from '../../domain/storedFile';
-import { forEachInTimeSlices } from '../../pdf/forEachInTimeSlices';
+import { forEachInTimeSlices } from '../../domain/timeSlices';
 import type { PhotoFailure } from '../../pdf/sections/recordContext';
 import type { Services } from '../../services/services';
 import { loadDerivativeUri } from '../../storage/photoDerivatives';

@@ -1,5 +1,4 @@
 import { ArchiveEntryError } from '../../archive/archiveErrors';
-import { yieldBetweenBatches } from '../../archive/batches';
 import { closeAfter } from '../../archive/closeAfter';
 import { getMaxFileSize, sumFileSizes } from '../../archive/fileSizes';
 import { createByteCounter } from '../../archive/progress';
@@ -11,6 +10,7 @@ import { registerStoredFiles } from '../../database/storedFiles';
 import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
 import { listReferencedFiles } from '../../domain/projectRows';
 import type { StagedFile } from '../../domain/storedFile';
+import { forEachInTimeSlices } from '../../domain/timeSlices';
 import type { SqlExecutor } from '../../services/database';
 import type { Services } from '../../services/services';
 import { isFileIntact, isFileStored } from '../../storage/fileStore';
@@ -38,13 +38,15 @@ async function findIntactHashes(
   signal: AbortSignal | undefined,
 ): Promise<Set<string>> {
   const intactHashes = new Set<string>();
-  for (const [index, file] of listReferencedFiles(bag.rows).entries()) {
-    throwIfCancelled(signal);
-    if (await isFileIntact(services.fileSystem, file)) {
-      intactHashes.add(file.sha256);
-    }
-    await yieldBetweenBatches(index + 1);
-  }
+  await forEachInTimeSlices(
+    listReferencedFiles(bag.rows),
+    async (file) => {
+      if (await isFileIntact(services.fileSystem, file)) {
+        intactHashes.add(file.sha256);
+      }
+    },
+    signal,
+  );
   return intactHashes;
 }
 
@@ -72,12 +74,11 @@ async function requireStillStored(
   services: Services,
   files: readonly ArchivedFile[],
 ): Promise<void> {
-  for (const [index, file] of files.entries()) {
+  await forEachInTimeSlices(files, async (file) => {
     if (!(await isFileStored(services.fileSystem, file))) {
       throw new Error(`the file with sha256 ${file.sha256} was deleted during the restore`);
     }
-    await yieldBetweenBatches(index + 1);
-  }
+  });
 }
 
 /** Matches the project again inside the transaction, so a stale inspection overwrites nothing. */

@@ -1,4 +1,4 @@
-import { forEachInTimeSlices } from '../forEachInTimeSlices';
+import { forEachInTimeSlices } from '../../domain/timeSlices';
 import type { PdfElement, PdfPage } from '../pdfPage';
 import { CONTENT_AREA } from './styles';
 

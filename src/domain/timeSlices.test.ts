@@ -1,4 +1,4 @@
-import { forEachInTimeSlices } from './forEachInTimeSlices';
+import { forEachInTimeSlices, mapInTimeSlices } from './timeSlices';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -24,4 +24,14 @@ it('rejects before the next item once the signal is aborted', async () => {
 
   await expect(result).rejects.toMatchObject({ code: 'cancelled' });
   expect(processItem.mock.calls).toEqual([['a']]);
+});
+
+it('maps the items of an asynchronous iterable with their indexes', async () => {
+  async function* generateItems() {
+    yield* ['a', 'b'];
+  }
+
+  const results = await mapInTimeSlices(generateItems(), (item, index) => `${index}${item}`);
+
+  expect(results).toEqual(['0a', '1b']);
 });

@@ -8,6 +8,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-paper names its own font stack in inline styles. See loadFonts.ts for Segoe UI. */
 [style*='font-family: Roboto']:not(svg, svg *) {
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif !important;

@@ -20,3 +20,18 @@ export function formatEnglishCount(
 ): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** `2 of 3 projects`, or `3 projects` when `count` equals `totalCount`. */
+export function formatEnglishPartialCount(
+  count: number,
+  totalCount: number,
+  singular: string,
+): string {
+  const total = formatEnglishCount(totalCount, singular);
+  return count === totalCount ? total : `${count} of ${total}`;
+}
+
+/** `3件中2件`, or `3件` when `count` equals `totalCount`. */
+export function formatJapanesePartialCount(count: number, totalCount: number): string {
+  return count === totalCount ? `${count}件` : `${totalCount}件中${count}件`;
+}

@@ -21,14 +21,16 @@ describe('formatDateTime', () => {
   });
 
   it('appends another offset without converting the time', () => {
-    expect(english.formatDateTime('2026-12-14T23:45:07-03:30')).toBe('14 Dec 2026, 23:45 -03:30');
+    expect(english.formatDateTime('2026-12-14T23:45:07-03:30')).toBe(
+      '14 Dec 2026, 23:45\u00A0-03:30',
+    );
   });
 });
 
 describe('formatExactTime', () => {
   it('includes the seconds and the offset', () => {
     expect(english.formatExactTime('2026-12-14T13:45:07+09:00')).toBe(
-      '14 Dec 2026, 13:45:07 +09:00',
+      '14 Dec 2026, 13:45:07\u00A0+09:00',
     );
   });
 

@@ -2,6 +2,7 @@ import type { Language } from '../domain/settings';
 import { getWallClockTime, type Timestamp, type WallClockTime } from '../domain/timestamp';
 import { defineMessages } from './defineMessages';
 
+const NO_BREAK_SPACE = '\u00A0';
 const ENGLISH_MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 const datePatterns = defineMessages({
@@ -58,7 +59,7 @@ export function createTimeFormatter(language: Language, now: Timestamp): TimeFor
 
   function joinFields(fields: TimeFields, clockTime: string, utcOffset: string | null): string {
     const text = patterns.withTime(patterns.withYear(fields.year, fields.monthDay), clockTime);
-    return utcOffset === null ? text : `${text} ${utcOffset}`;
+    return utcOffset === null ? text : `${text}${NO_BREAK_SPACE}${utcOffset}`;
   }
 
   const nowFields = getTimeFields(now);

@@ -4,7 +4,7 @@ import {
   getHeading,
   listControlNames,
   pressButton,
-  pressControl,
+  selectTab,
 } from '../support/screenActions';
 import { createProjectContext, renderVersionHistory } from '../support/screenFlows';
 
@@ -19,7 +19,7 @@ it('confirms v1, lists one snapshot and shows the "Confirmed" badge', async () =
 
   expect(getButton(/^v1, Confirmed,/)).toBeOnTheScreen();
   await pressButton('Back');
-  await pressControl('tab', 'History');
+  await selectTab('History');
   expect(listControlNames('button', /Confirmation/)).toEqual([
     'Drawings v1, Confirmation, 8 Jan 2027, 09:41',
   ]);

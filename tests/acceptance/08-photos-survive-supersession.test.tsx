@@ -3,7 +3,7 @@ import {
   listControlNames,
   listImageContents,
   pressButton,
-  pressControl,
+  selectTab,
 } from '../support/screenActions';
 import { createProjectContext, renderVersionHistory } from '../support/screenFlows';
 
@@ -19,7 +19,7 @@ it('still shows the pair under v1 after v2 is confirmed', async () => {
   await renderVersionHistory(context);
 
   await pressButton('Confirm latest', 'OK', 'Back');
-  await pressControl('tab', 'Photos');
+  await selectTab('Photos');
 
   expect(listControlNames('button', /^Drawings|North wall/)).toEqual([
     'Drawings v1, Superseded',

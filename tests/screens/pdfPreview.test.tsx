@@ -128,7 +128,7 @@ describe('the exported file', () => {
   });
 
   it.each([
-    [IO_ERROR_MESSAGE, 'Could not save'],
+    [IO_ERROR_MESSAGE, 'Storage error'],
     ['ENOSPC', 'Not enough storage'],
   ])('reports "%s" during saving as "%s"', async (nativeMessage, expectedMessage) => {
     context.fakes.faults.failOperation(/saveFile/, nativeMessage);

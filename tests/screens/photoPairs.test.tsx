@@ -10,6 +10,7 @@ import {
   listImageContents,
   pressButton,
   pressControl,
+  selectTab,
   queryButton,
 } from '../support/screenActions';
 import {
@@ -150,7 +151,7 @@ describe('a pair added after confirmation', () => {
   it('gets its own History entry', async () => {
     await pressButton('Add to record', 'Add to record');
 
-    await pressControl('tab', 'History');
+    await selectTab('History');
 
     expect(listControlNames('button', /^Drawings/)).toEqual([
       'Drawings v1, Confirmation, 8 Jan 2027, 09:41',

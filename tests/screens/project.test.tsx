@@ -8,7 +8,7 @@ import {
   getHeading,
   listControlNames,
   pressButton,
-  pressControl,
+  selectTab,
   queryButton,
 } from '../support/screenActions';
 import {
@@ -186,7 +186,7 @@ describe('closing', () => {
     await acknowledgeClosure();
     await pressButton('Close project', 'Not now');
 
-    await pressControl('tab', 'History');
+    await selectTab('History');
 
     expect(getHeading('Closure bundle')).toBeOnTheScreen();
     expect(listControlNames('button', /plan\.pdf/)).toEqual(['Drawings v1, plan.pdf']);

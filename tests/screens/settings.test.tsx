@@ -48,7 +48,7 @@ describe('settings', () => {
   });
 
   it.each([
-    [IO_ERROR_MESSAGE, 'Could not save'],
+    [IO_ERROR_MESSAGE, 'Storage error'],
     [STORAGE_FULL_MESSAGE, 'Not enough storage'],
   ])('reports "%s" as "%s" in the previous language', async (nativeMessage, expectedMessage) => {
     context.fakes.faults.failOperation(/database\.commit/, nativeMessage);
@@ -61,7 +61,7 @@ describe('settings', () => {
   it('shows the size and the last backup of each project', async () => {
     await pressButton(/^Storage and last backups/);
 
-    expect(getButton('Maple Street House, 2.0 KB, Never saved to a backup')).toBeOnTheScreen();
+    expect(getButton('Maple Street House, 2.0 KB, Not backed up yet')).toBeOnTheScreen();
   });
 
   it('states the version, the limits and the location of the data', async () => {

@@ -190,7 +190,7 @@ describe('a stored file', () => {
   });
 
   it.each([
-    [IO_ERROR_MESSAGE, 'Could not save'],
+    [IO_ERROR_MESSAGE, 'Storage error'],
     ['ENOSPC', 'Not enough storage'],
   ])('reports "%s" during sharing as "%s"', async (nativeMessage, expectedMessage) => {
     context.fakes.faults.failOperation(/copyFile/, nativeMessage);
@@ -255,7 +255,7 @@ describe('a missing file', () => {
   });
 
   it.each([
-    [IO_ERROR_MESSAGE, 'Could not save'],
+    [IO_ERROR_MESSAGE, 'Storage error'],
     ['ENOSPC', 'Not enough storage'],
   ])('reports "%s" during the repair as "%s"', async (nativeMessage, expectedMessage) => {
     context.fakes.faults.failOperation(/moveFile .*\/staging\//, nativeMessage);

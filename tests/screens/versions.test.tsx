@@ -125,6 +125,16 @@ describe('confirmation', () => {
     expect(listVersions()).toEqual(['v1 Draft']);
   });
 
+  it('promises no recorded pair when every pair lacks its after photo', async () => {
+    await seedPhotoPair(context, await seedDraft(context, docTypeId), { after: null });
+    await renderVersionHistory(context);
+
+    await pressButton('Confirm latest');
+
+    expect(screen.getByText(/^1 photo pair without an after photo/)).toBeOnTheScreen();
+    expect(screen.queryByText(/will be recorded/)).toBeNull();
+  });
+
   it('states its consequences, counting only the complete pairs', async () => {
     const versionId = await seedDraft(context, docTypeId);
     await seedPhotoPair(context, versionId);
@@ -239,7 +249,7 @@ it('deletes a draft with its photo pairs, after giving their count', async () =>
   await renderVersion(context);
 
   await pressButton('Delete draft');
-  expect(screen.getByText('Its 2 photo pairs will be deleted too.')).toBeOnTheScreen();
+  expect(screen.getByText('This also deletes 2 photo pairs.')).toBeOnTheScreen();
   await pressButton('Delete');
 
   expect(getHeading('No versions yet')).toBeOnTheScreen();

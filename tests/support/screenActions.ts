@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Platform, type AppStateStatus } from 'react-native';
 import { runAndWaitUntilIdle, waitUntilIdle } from './renderApp';
 
 type Name = string | RegExp;
@@ -48,6 +48,10 @@ export async function pressButton(...names: Name[]) {
   }
 }
 
+export async function selectTab(name: string) {
+  await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
+}
+
 /** Delivers both taps of a double tap before React renders the result of the first. */
 export async function pressTwice(control: ReturnType<typeof getButton>) {
   await runAndWaitUntilIdle(async () => {
@@ -72,6 +76,16 @@ export async function triggerSystemBack() {
   const eventName = topScreen.props.preventNativeDismiss ? 'nativeDismissCancelled' : 'dismissed';
   await fireEvent(topScreen, eventName, { nativeEvent: { dismissCount: 1 } });
   await waitUntilIdle();
+}
+
+/** Calls the listeners that are still subscribed to the `AppState` mock of React Native's preset. */
+export async function emitAppState(appState: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter(
+    ([eventType], index) =>
+      eventType === 'change' && results[index].value.remove.mock.calls.length === 0,
+  );
+  await runAndWaitUntilIdle(() => activeCalls.forEach(([, listener]) => listener(appState)));
 }
 
 /** Gives a size to the empty views that wait for one, because Jest has no layout engine. */

@@ -1,7 +1,7 @@
 import type { FakeFile, FakePhoto } from '../../dev/fakes/fakePickers';
 import { seedProject } from './builders';
 import { renderApp } from './renderApp';
-import { pressButton, pressControl } from './screenActions';
+import { pressButton, pressControl, selectTab } from './screenActions';
 import { createTestContext, type TestContext } from './testContext';
 
 /** A simulated phone that holds the project "Maple Street House" with the type "Drawings". */
@@ -16,7 +16,7 @@ export async function renderProject(context: TestContext, tabName?: string) {
   await renderApp(context);
   await pressButton(/^Maple Street House,/);
   if (tabName !== undefined) {
-    await pressControl('tab', tabName);
+    await selectTab(tabName);
   }
 }
 

@@ -1,18 +1,29 @@
-import { defineMessages, formatEnglishCount } from '../defineMessages';
+import {
+  defineMessages,
+  formatEnglishCount,
+  formatEnglishPartialCount,
+  formatJapanesePartialCount,
+} from '../defineMessages';
+
+/** Android gives no name for the directories of some providers. */
+const directoryLabels = {
+  en: (name: string) => (name === '' ? 'the chosen folder' : `“${name}”`),
+  ja: (name: string) => (name === '' ? '選んだフォルダ' : `「${name}」`),
+};
 
 export const backupMessages = defineMessages({
   en: {
     projectTitle: 'Back up project',
     allTitle: 'Back up all projects',
     backUp: 'Back up',
-    neverSaved: 'Never saved to a backup',
+    neverSaved: 'Not backed up yet',
     savedAndUnchanged: (date: string) => `Saved ${date} · no changes since`,
     savedAndChanged: (date: string) => `Saved ${date} · changed since`,
     projectCount: (count: number) => formatEnglishCount(count, 'project'),
     introTitle: 'Your own complete copy',
     introBody:
       'One ZIP file per project, which also opens without this app. Send reviewers the PDF instead.',
-    contentsTitle: 'What it holds',
+    contentsTitle: 'What is included',
     versions: 'Every version’s original file',
     versionsDetail: 'Drafts and superseded versions included',
     photos: 'Every original photo',
@@ -37,8 +48,10 @@ export const backupMessages = defineMessages({
       failed: 'The backup was not saved',
     },
     summary: (savedCount: number, totalCount: number, directoryName: string) =>
-      `${savedCount} of ${formatEnglishCount(totalCount, 'project')} up to date in “${directoryName}”.`,
-    saved: (fileName: string) => `Saved as ${fileName}`,
+      savedCount === 0
+        ? `Nothing was added to ${directoryLabels.en(directoryName)}.`
+        : `${formatEnglishPartialCount(savedCount, totalCount, 'project')} backed up in ${directoryLabels.en(directoryName)}.`,
+    saved: 'Saved',
     unchanged: 'Unchanged: this folder already has it',
     cancelled: 'Cancelled: not saved',
     missingFiles: (count: number) => `${formatEnglishCount(count, 'file')} recorded as missing`,
@@ -46,9 +59,9 @@ export const backupMessages = defineMessages({
   },
   ja: {
     projectTitle: '案件をバックアップ',
-    allTitle: 'すべての案件をバックアップ',
+    allTitle: '全案件をバックアップ',
     backUp: 'バックアップ',
-    neverSaved: 'バックアップは未保存です',
+    neverSaved: 'バックアップなし',
     savedAndUnchanged: (date) => `${date} 保存 · 以後変更なし`,
     savedAndChanged: (date) => `${date} 保存 · 以後変更あり`,
     projectCount: (count) => `${count}件の案件`,
@@ -67,7 +80,7 @@ export const backupMessages = defineMessages({
     shareHint: '共有は送り先がアプリから分からないため、保存済みとは扱いません。',
     chooseDirectory: 'フォルダを選んで保存',
     progressTitle: 'バックアップしています',
-    progressBody: '終わるまでアプリを開いたままにしてください。',
+    progressBody: '処理が終わるまで\nアプリを閉じないでください。',
     stopPrompt: {
       title: '中止して戻りますか？',
       body: '処理が終わった案件はそのまま残り、残りは処理されません。',
@@ -77,15 +90,17 @@ export const backupMessages = defineMessages({
     outcome: {
       done: 'バックアップを保存しました',
       cancelled: 'バックアップを中止しました',
-      partlyFailed: '保存できなかった案件があります',
+      partlyFailed: '一部の案件が未保存です',
       failed: '保存できませんでした',
     },
     summary: (savedCount, totalCount, directoryName) =>
-      `${totalCount}件中${savedCount}件の最新の内容が「${directoryName}」にあります。`,
-    saved: (fileName) => `${fileName} として保存`,
+      savedCount === 0
+        ? '保存した案件はありません。'
+        : `${directoryLabels.ja(directoryName)}に\n${formatJapanesePartialCount(savedCount, totalCount)}の案件を保存済みです。`,
+    saved: '保存しました',
     unchanged: '変更なし（このフォルダに保存済み）',
     cancelled: '中止したため未保存',
-    missingFiles: (count) => `見つからないファイルが${count}件あります`,
-    missingFilesHint: '見つからないファイルは、ハッシュ値のみバックアップに記録します。',
+    missingFiles: (count) => `不足ファイル ${count}件`,
+    missingFilesHint: '端末に見つからないファイルは、ハッシュ値のみを記録します。',
   },
 });

@@ -41,7 +41,7 @@ export const checkFileMessages = defineMessages({
   ja: {
     title: 'ファイル照合',
     introTitle: 'このファイルは最新の確定版？',
-    introBody: 'すべての案件の版と写真を、ハッシュ値で照合します。',
+    introBody: 'すべての案件の版と写真を\nハッシュ値で照合します。',
     chooseFile: 'ファイルを選択',
     notKept: '選んだファイルは保存しません。',
     hashLabel: 'またはハッシュ値を入力',
@@ -60,13 +60,13 @@ export const checkFileMessages = defineMessages({
       photo: '是正写真です',
     },
     describeMatch: (matchName, projectName, note) =>
-      `「${projectName}」の${matchName}と同じファイルです。${note}`,
+      `「${projectName}」の\n${matchName}と同一です。\n${note}`.trim(),
     photoOf: {
-      before: (version) => `${version}の是正前の写真`,
-      after: (version) => `${version}の是正後の写真`,
+      before: (version) => `${version}の是正前`,
+      after: (version) => `${version}の是正後`,
     },
     nothingConfirmed: 'この図書種別に確定版はまだありません。',
-    newerDraft: (versionNo) => `これより新しい下書き（第${versionNo}版）があります。`,
+    newerDraft: (versionNo) => `第${versionNo}版の下書きがあります。`,
     thisFile: 'このファイル',
     severalTitle: (count) => `${count}件が一致しました`,
     severalBody: '同じファイルが複数の場所に登録されています。',

@@ -50,7 +50,7 @@ export const commonMessages = defineMessages({
     tooLong: (maxLength) => `${maxLength}文字以内で入力してください。`,
     discardPrompt: {
       title: '変更を破棄しますか？',
-      body: '入力した内容はまだ保存されていません。',
+      body: '入力内容は保存されていません。',
       stay: '編集を続ける',
       leave: '破棄',
     },

@@ -17,10 +17,10 @@ export const compareMessages = defineMessages({
     leftVersion: '左側の版',
     rightVersion: '右側の版',
     notConfirmed: '未確定',
-    sameTitle: '異なる2つの版を選んでください',
-    sameBody: '左右が同じ版のときは比較できません。',
+    sameTitle: '別の版を選んでください',
+    sameBody: '同じ版どうしは比較できません。',
     tooFewTitle: '比較できる版がありません',
-    tooFewBody: '比較するには、同じ図書種別の版が2つ以上必要です。',
+    tooFewBody: '比較するには、同じ図書種別の版が\n2つ以上必要です。',
     backToVersions: '版履歴に戻る',
   },
 });

@@ -35,7 +35,7 @@ export const docTypeMessages = defineMessages({
     noVersions: 'No versions',
     alsoConfirmed: (versionNo: number) => `v${versionNo} is confirmed`,
     emptyTitle: 'No document types',
-    emptyBody: 'Add a type for each document that you want to keep versions of.',
+    emptyBody: 'Add a type for each document that you want to track.',
   },
   ja: {
     presets: {
@@ -64,13 +64,13 @@ export const docTypeMessages = defineMessages({
     renameTitle: '図書種別の名前を変更',
     renameHint: '確定した版の記録には、確定時の名前が残ります。',
     renamed: '名前を変更しました',
-    deleteTitle: (name) => `「${name}」を削除しますか？`,
+    deleteTitle: (name) => `「${name}」を\n削除しますか？`,
     deleteBody: '版が登録されていないため、削除されるファイルはありません。',
     deleted: '図書種別を削除しました',
     actionsFor: (name) => `その他の操作：${name}`,
     noVersions: '版なし',
     alsoConfirmed: (versionNo) => `確定は第${versionNo}版`,
     emptyTitle: '図書種別がありません',
-    emptyBody: '版を管理する図書ごとに種別を追加してください。',
+    emptyBody: '版を管理する図書ごとに\n種別を追加してください。',
   },
 });

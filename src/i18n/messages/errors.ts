@@ -7,7 +7,7 @@ type ErrorText = [title: string, nextStep: string];
 const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
   en: {
     unexpected: ['Something went wrong', 'Your saved records are not affected. Try again.'],
-    invalid_input: ['Check what you entered', 'A required field is empty or a text is too long.'],
+    invalid_input: ['Check what you entered', 'A required field is empty or an entry is too long.'],
     not_found: ['This item no longer exists', 'It was deleted. Go back to see the current list.'],
     project_closed: [
       'Closed project — duplicate to continue',
@@ -71,7 +71,10 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
       'Share it to another app or to a computer instead.',
     ],
     storage_full: ['Not enough storage', 'Nothing was saved. Free up some space and try again.'],
-    io_failed: ['Could not save', 'Reading or writing failed and nothing changed. Try again.'],
+    io_failed: [
+      'Storage error',
+      'Reading or writing failed, so the action was not completed. Try again.',
+    ],
     database_unreadable: [
       'Your records could not be opened',
       'Nothing was erased. Try again, or restart the phone. Do not uninstall the app: that would erase its files.',
@@ -87,7 +90,10 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
     export_failed: ['The PDF could not be created', 'Your records are not affected. Try again.'],
     export_timeout: ['Creating the PDF took too long', 'Close other apps and try again.'],
     cancelled: ['Cancelled', 'Nothing was changed.'],
-    archive_too_large: ['The project is too large to back up', 'One backup can hold up to 4 GB.'],
+    archive_too_large: [
+      'This project has too many records to back up',
+      'Its details, memos and snapshots exceed 64 MB, not counting files and photos. Export the PDF, and continue in a duplicate.',
+    ],
     archive_truncated: [
       'The backup is incomplete',
       'The file was cut short or damaged. Copy or download it again.',
@@ -132,7 +138,7 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
   ja: {
     unexpected: [
       '問題が発生しました',
-      '保存済みの記録に影響はありません。もう一度お試しください。',
+      '保存済みの記録に影響はありません。\nもう一度お試しください。',
     ],
     invalid_input: [
       '入力内容を見直してください',
@@ -140,8 +146,8 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
     ],
     not_found: ['この項目は存在しません', 'すでに削除されています。前の画面に戻ってください。'],
     project_closed: [
-      '終了した案件です。続けるには複製してください',
-      '終了した案件は変更できません。複製すると、同じ案件情報と図書種別で新しく始められます。',
+      '終了した案件です\n複製して続けてください',
+      '終了した案件は変更できません。複製すると、案件情報と図書種別を引き継げます。',
     ],
     project_has_snapshots: [
       'この案件は削除できません',
@@ -149,7 +155,7 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
     ],
     doc_type_name_taken: ['同じ名前の図書種別がすでにあります', '別の名前を入力してください。'],
     doc_type_has_versions: [
-      'この図書種別は削除できません',
+      'この種別は削除できません',
       '削除できるのは版が登録されていない図書種別だけです。名前の変更はできます。',
     ],
     version_locked: [
@@ -157,11 +163,11 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
       '編集や削除ができるのは下書きだけです。新しい版を追加してください。',
     ],
     version_not_latest: [
-      '確定できるのは最新の版だけです',
+      '最新版のみ確定できます',
       'このファイルを新しい版として追加してから確定してください。',
     ],
     photo_pair_locked: [
-      'この是正写真は記録済みです',
+      '記録済みの是正写真です',
       '記録済みの写真は変更できません。新しく追加してください。',
     ],
     file_empty: [
@@ -173,8 +179,8 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
       '上限は100 MBです。小さいファイルを選ぶか、分割してください。',
     ],
     file_unreadable: [
-      'ファイルを読み込めませんでした',
-      'クラウド上のファイルは、この端末にダウンロードしてから選び直してください。',
+      'ファイルを読み込めません',
+      'クラウド上のファイルは、端末に保存してから選び直してください。',
     ],
     file_missing: [
       'ファイルが見つかりません',
@@ -185,8 +191,8 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
       '記録されたハッシュ値と一致しないため、何も変更していません。保存し直していない元のファイルを選んでください。',
     ],
     image_unreadable: [
-      '画像を読み込めませんでした',
-      '破損しているか、この端末で表示できない形式です。別の写真を選んでください。',
+      '画像を読み込めません',
+      '破損しているか、この端末で表示できない形式です。選び直してください。',
     ],
     camera_denied: [
       'カメラへのアクセスがオフです',
@@ -197,20 +203,17 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
       '撮影済みの写真を添付するにはアクセスが必要です。カメラで撮影するか、端末の設定で許可してください。',
     ],
     viewer_unavailable: [
-      'このファイルを開けるアプリがありません',
-      '他のアプリやパソコンに共有して開いてください。',
+      '開けるアプリがありません',
+      'このファイルは、他のアプリやパソコンに共有してください。',
     ],
     storage_full: [
       '空き容量が足りません',
-      '保存されていません。空き容量を増やしてから、もう一度お試しください。',
+      '保存されていません。空き容量を増やして再試行してください。',
     ],
-    io_failed: [
-      '保存できませんでした',
-      '読み書きに失敗したため、何も変更していません。もう一度お試しください。',
-    ],
+    io_failed: ['読み書きに失敗しました', '操作は行われていません。\nもう一度お試しください。'],
     database_unreadable: [
       '記録を開けませんでした',
-      'データは消去していません。再試行するか、端末を再起動してください。アプリを削除するとファイルも消えるため、削除しないでください。',
+      'データは消去していません。再試行するか、端末を再起動してください。ファイルが消えるため、アプリは削除しないでください。',
     ],
     database_too_new: [
       'アプリを更新してください',
@@ -220,18 +223,15 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
       '確定記録が破損しています',
       '表示や出力ができません。バックアップから別の案件として復元してください。',
     ],
-    export_failed: [
-      'PDFを作成できませんでした',
-      '記録に影響はありません。もう一度お試しください。',
-    ],
+    export_failed: ['PDFを作成できません', '記録に影響はありません。\nもう一度お試しください。'],
     export_timeout: [
-      'PDFの作成が時間内に終わりませんでした',
+      'PDFの作成が\n時間切れになりました',
       '他のアプリを終了してから、もう一度お試しください。',
     ],
     cancelled: ['キャンセルしました', '何も変更していません。'],
     archive_too_large: [
-      '案件が大きすぎてバックアップできません',
-      '1つのバックアップの上限は4 GBです。',
+      '案件の記録が多すぎます',
+      '案件情報・変更メモ・確定記録が64 MB（ファイルと写真を除く）を超えるため、バックアップできません。PDFを出力し、案件を複製して続けてください。',
     ],
     archive_truncated: [
       'バックアップが不完全です',

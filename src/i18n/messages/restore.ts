@@ -1,4 +1,9 @@
-import { defineMessages, formatEnglishCount } from '../defineMessages';
+import {
+  defineMessages,
+  formatEnglishCount,
+  formatEnglishPartialCount,
+  formatJapanesePartialCount,
+} from '../defineMessages';
 
 export const restoreMessages = defineMessages({
   en: {
@@ -9,6 +14,7 @@ export const restoreMessages = defineMessages({
     chooseFiles: 'Choose backups',
     chooseHint: 'One or more ZIP files made by this app',
     chooseOthers: 'Choose others',
+    restoreMore: 'Restore more',
     readingTitle: 'Reading the backups',
     restoringTitle: 'Checking and restoring',
     contents: (docTypeCount: number, versionCount: number, photoPairCount: number) =>
@@ -27,7 +33,7 @@ export const restoreMessages = defineMessages({
       identical: 'It is already on this phone, with identical records.',
       different: 'This project is already present, with different records.',
     },
-    olderBackup: 'This is an older backup of a project that has a newer state.',
+    olderBackup: 'This backup is older than another copy of the project.',
     restore: (count: number) => `Restore ${formatEnglishCount(count, 'project')}`,
     outcome: {
       done: 'Restore finished',
@@ -36,7 +42,9 @@ export const restoreMessages = defineMessages({
       failed: 'Nothing was restored',
     },
     summary: (restoredCount: number, totalCount: number) =>
-      `${restoredCount} of ${formatEnglishCount(totalCount, 'backup')} checked and on this phone.`,
+      restoredCount === 0
+        ? 'No project was added to this phone.'
+        : `${formatEnglishPartialCount(restoredCount, totalCount, 'project')} ready to open.`,
     result: {
       restored: 'Restored',
       restored_separately: 'Restored as a separate project',
@@ -51,32 +59,35 @@ export const restoreMessages = defineMessages({
     introBody:
       'すべてのファイルをハッシュ値で照合します。端末にある記録を上書きすることはありません。',
     chooseFiles: 'バックアップを選択',
-    chooseHint: 'このアプリで作成したZIPファイル（複数可）',
+    chooseHint: 'このアプリで作成したZIP（複数可）',
     chooseOthers: '選び直す',
+    restoreMore: '続けて復元',
     readingTitle: 'バックアップを読み込み中',
     restoringTitle: '照合して復元しています',
     contents: (docTypeCount, versionCount, photoPairCount) =>
       `図書種別${docTypeCount}件 · 版${versionCount}件 · 是正写真${photoPairCount}組`,
     choice: {
       new: 'この案件を復元する',
-      identical: '見つからないファイルのみ復元する',
+      identical: '不足ファイルのみ復元する',
       different: '別の案件として復元する',
     },
     reason: {
       new: 'この端末にはまだありません。',
-      identical: '同じ内容の案件がこの端末にあります。',
+      identical: '同じ内容の案件がすでにあります。',
       different: '同じ案件がすでにありますが、内容が異なります。',
     },
-    olderBackup: '同じ案件の、より新しい内容があります。',
+    olderBackup: 'この案件の古いバックアップです。',
     restore: (count) => `${count}件を復元`,
     outcome: {
       done: '復元しました',
       cancelled: '復元を中止しました',
-      partlyFailed: '復元できなかった案件があります',
+      partlyFailed: '一部の案件が未復元です',
       failed: '復元できませんでした',
     },
     summary: (restoredCount, totalCount) =>
-      `${totalCount}件中${restoredCount}件の内容がこの端末にあります。`,
+      restoredCount === 0
+        ? '追加された案件はありません。'
+        : `${formatJapanesePartialCount(restoredCount, totalCount)}の案件を開けます。`,
     result: {
       restored: '復元しました',
       restored_separately: '別の案件として復元しました',

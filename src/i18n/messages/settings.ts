@@ -11,8 +11,8 @@ export const settingsMessages = defineMessages({
     backup: 'Backup',
     backupHint: 'Your records exist only on this phone until you save a backup somewhere else.',
     unsavedProjects: (count: number) =>
-      `${formatEnglishCount(count, 'project has', 'projects have')} changes that no backup holds`,
-    allProjectsSaved: 'Every project is saved to a backup',
+      `${formatEnglishCount(count, 'project needs', 'projects need')} a backup`,
+    allProjectsSaved: 'Every project is backed up',
     storageTitle: 'Storage and last backups',
     storageDetail: 'Size and backup date of each project',
     totalStorage: 'Documents and photos on this phone',
@@ -30,7 +30,7 @@ export const settingsMessages = defineMessages({
     noJudgement: {
       title: 'No compliance judgement',
       detail:
-        '“Confirmed” means that you fixed that version. It does not guarantee acceptance in any review.',
+        '“Confirmed” only means that you locked that version as the current one. It does not guarantee acceptance in any review.',
     },
     identityOnly: {
       title: 'No tamper detection',
@@ -61,10 +61,10 @@ export const settingsMessages = defineMessages({
     dark: 'ダーク',
     backup: 'バックアップ',
     backupHint: '別の場所にバックアップを保存するまで、記録はこの端末にしかありません。',
-    unsavedProjects: (count) => `未保存の変更がある案件：${count}件`,
+    unsavedProjects: (count) => `${count}件のバックアップが必要です`,
     allProjectsSaved: 'すべての案件を保存済みです',
     storageTitle: '使用容量と保存状況',
-    storageDetail: '案件ごとの容量と最終バックアップ',
+    storageDetail: '案件ごとの容量と保存日',
     totalStorage: 'この端末にある図書と写真',
     sharedFilesHint: '複数の案件で使う同じファイルは、1つだけ保存します。',
     noStorageTitle: 'データはまだありません',

@@ -17,7 +17,7 @@ export const versionMessages = defineMessages({
       recordedPairs: (count: number) =>
         `${formatEnglishCount(count, 'photo pair')} will be recorded.`,
       incompletePairs: (count: number) =>
-        `${formatEnglishCount(count, 'pair')} without an after photo can be added to the record later.`,
+        `${formatEnglishCount(count, 'photo pair')} without an after photo can be added to the record later.`,
       done: (versionNo: number) => `v${versionNo} confirmed`,
       action: 'OK',
       failed: 'Confirmation failed; nothing changed',
@@ -49,7 +49,7 @@ export const versionMessages = defineMessages({
       action: 'Delete draft',
       title: (versionNo: number) => `Delete draft v${versionNo}?`,
       pairWarning: (count: number) =>
-        `Its ${formatEnglishCount(count, 'photo pair')} will be deleted too.`,
+        `This also deletes ${formatEnglishCount(count, 'photo pair')}.`,
       body: (versionNo: number) =>
         `The number v${versionNo} will not be used again. This cannot be undone.`,
       done: 'Draft deleted',
@@ -59,8 +59,8 @@ export const versionMessages = defineMessages({
     newVersion: '版を追加',
     confirmLatest: '最新版を確定',
     emptyTitle: '版はまだありません',
-    emptyBody: '図書のファイルを追加してください。確定するまでは下書きとして保存されます。',
-    skippedDraft: (confirmedNo) => `後の版（第${confirmedNo}版）が確定しています。`,
+    emptyBody: '図書のファイルを追加してください。\n確定するまでは下書きになります。',
+    skippedDraft: (confirmedNo) => `後の第${confirmedNo}版が確定済みです。`,
     confirm: {
       title: (versionNo, confirmedNo) =>
         confirmedNo === null
@@ -72,7 +72,7 @@ export const versionMessages = defineMessages({
       incompletePairs: (count) => `是正後の写真がない${count}組は、あとから記録に追加できます。`,
       done: (versionNo) => `第${versionNo}版を確定しました`,
       action: '確定',
-      failed: '確定できませんでした。何も変更されていません',
+      failed: '確定できませんでした\n何も変更されていません',
     },
     form: {
       subtitle: (docTypeName, versionNo) => `${docTypeName} · 第${versionNo}版になります`,
@@ -93,13 +93,13 @@ export const versionMessages = defineMessages({
     shareFile: 'ファイルを共有',
     editMemo: 'メモを編集',
     memoSaved: 'メモを保存しました',
-    missingHint: '記録とハッシュ値は残っています。同じファイルを選び直すと元に戻せます。',
+    missingHint: '記録とハッシュ値は残っています。同じファイルを選ぶと戻せます。',
     repair: 'ファイルを選び直す',
     repaired: 'ファイルを元に戻しました',
     delete: {
       action: '下書きを削除',
       title: (versionNo) => `第${versionNo}版を削除しますか？`,
-      pairWarning: (count) => `この版の是正写真${count}組も削除されます。`,
+      pairWarning: (count) => `是正写真${count}組も削除します`,
       body: (versionNo) => `第${versionNo}版は欠番になります。元に戻すことはできません。`,
       done: '下書きを削除しました',
     },

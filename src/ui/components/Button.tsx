@@ -18,8 +18,6 @@ const BUTTON_COLORS = {
 
 interface TextButtonProps {
   label: string;
-  /** Replaces `label` for screen readers when the visible text is ambiguous. */
-  accessibleName?: string;
   onPress: () => void;
 }
 
@@ -33,13 +31,13 @@ interface ButtonProps extends TextButtonProps {
 
 /** Unlike Paper's button, it wraps its label, which enlarged text needs. */
 export function Button(props: ButtonProps): ReactNode {
-  const { label, accessibleName, icon, variant = 'primary', isDisabled, isBusy, onPress } = props;
+  const { label, icon, variant = 'primary', isDisabled, isBusy, onPress } = props;
   const colors = useColors();
   const isCompact = useIsCompactLayout();
   const { container, content } = BUTTON_COLORS[isDisabled ? 'disabled' : variant];
   return (
     <Touchable
-      label={accessibleName ?? label}
+      label={label}
       aria-busy={isBusy}
       isDisabled={isDisabled}
       onPress={onPress}
@@ -56,9 +54,9 @@ export function Button(props: ButtonProps): ReactNode {
   );
 }
 
-export function TextButton({ label, accessibleName, onPress }: TextButtonProps): ReactNode {
+export function TextButton({ label, onPress }: TextButtonProps): ReactNode {
   return (
-    <Touchable label={accessibleName ?? label} onPress={onPress} style={styles.textButton}>
+    <Touchable label={label} onPress={onPress} style={styles.textButton}>
       <Text variant="emphasis" color="primary" align="center">
         {label}
       </Text>

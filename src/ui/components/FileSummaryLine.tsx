@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { getShortHash } from '../../domain/hash';
+import { useIsSingleColumnLayout } from '../hooks/useIsCompactLayout';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -11,9 +11,15 @@ interface FileSummaryLineProps {
 
 /** The last line of a version or snapshot card: file name, photo pair count and short hash. */
 export function FileSummaryLine({ file }: FileSummaryLineProps): ReactNode {
+  const flexBasis = useIsSingleColumnLayout() ? '100%' : 80;
   return (
     <Row wrap spread>
-      <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle" style={styles.fileName}>
+      <Text
+        variant="secondary"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={{ flexGrow: 1, flexBasis }}
+      >
         {file.fileName}
       </Text>
       <Row gap={12}>
@@ -30,5 +36,3 @@ export function FileSummaryLine({ file }: FileSummaryLineProps): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ fileName: { flexGrow: 1, flexBasis: 80 } });

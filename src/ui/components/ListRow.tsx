@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsSingleColumnLayout } from '../hooks/useIsCompactLayout';
 import type { ColorRole } from '../theme/colors';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
@@ -15,12 +16,13 @@ interface RowContentProps {
   detailColor?: ColorRole;
 }
 
-function RowContent(props: RowContentProps): ReactNode {
+function RowContent(props: RowContentProps & { children?: ReactNode }): ReactNode {
   return (
     <>
       {props.icon && <Icon name={props.icon} color={props.iconColor ?? props.titleColor} />}
       <Column fill gap={2}>
         <Text color={props.titleColor}>{props.title}</Text>
+        {props.children}
         {props.detail !== undefined && (
           <Text variant="secondary" color={props.detailColor}>
             {props.detail}
@@ -52,14 +54,16 @@ export function ActionRow({
   onPress,
   ...props
 }: ActionRowProps): ReactNode {
+  const isSingleColumn = useIsSingleColumnLayout();
+  const valueText = value !== undefined && <Text color="secondaryText">{value}</Text>;
   return (
     <Touchable
       label={[props.title, value, props.detail]}
       onPress={onPress}
       style={listRowStyles.row}
     >
-      <RowContent {...props} />
-      {value !== undefined && <Text color="secondaryText">{value}</Text>}
+      <RowContent {...props}>{isSingleColumn && valueText}</RowContent>
+      {!isSingleColumn && valueText}
       {hasChevron && <Icon name="chevron-right" size={20} />}
     </Touchable>
   );

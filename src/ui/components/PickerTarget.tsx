@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 interface PickerTargetProps {
   icon: IconName;
   label: string;
+  /** Replaces `label` for screen readers when the visible text is ambiguous. */
+  accessibleName?: string;
   detail?: string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -18,13 +20,14 @@ interface PickerTargetProps {
 export function PickerTarget({
   icon,
   label,
+  accessibleName = label,
   detail,
   onPress,
   style,
 }: PickerTargetProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable label={[label, detail]} onPress={onPress} style={[styles.target, style]}>
+    <Touchable label={[accessibleName, detail]} onPress={onPress} style={[styles.target, style]}>
       <Icon name={icon} size={28} color="primary" />
       <Text variant={detail === undefined ? 'label' : 'emphasis'} color="primary" align="center">
         {label}

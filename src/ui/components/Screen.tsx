@@ -7,6 +7,7 @@ import { useMessages } from '../hooks/useMessages';
 import { CONTENT_COLUMN } from '../theme/metrics';
 import { createStylesHook } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
+import { LimitedFontScale } from './LimitedFontScale';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -39,24 +40,26 @@ export function Screen(props: ScreenProps): ReactNode {
   const common = useMessages(commonMessages);
   return (
     <ScreenFrame>
-      <Row gap={4} style={styles.header}>
-        <IconButton
-          icon={exit === 'back' ? 'arrow-left' : 'close'}
-          label={common[exit]}
-          onPress={onExit ?? navigation.goBack}
-        />
-        <Column fill style={styles.titles}>
-          <Text variant="heading" role="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
-              {subtitle}
+      <LimitedFontScale>
+        <Row gap={0} style={styles.header}>
+          <IconButton
+            icon={exit === 'back' ? 'arrow-left' : 'close'}
+            label={common[exit]}
+            onPress={onExit ?? navigation.goBack}
+          />
+          <Column fill style={[styles.titles, !headerAction && styles.lastInHeader]}>
+            <Text variant="heading" role="heading" numberOfLines={2}>
+              {title}
             </Text>
-          )}
-        </Column>
-        {headerAction}
-      </Row>
+            {subtitle !== undefined && (
+              <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {headerAction}
+        </Row>
+      </LimitedFontScale>
       {children}
     </ScreenFrame>
   );
@@ -65,5 +68,6 @@ export function Screen(props: ScreenProps): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   frame: { flex: 1, backgroundColor: colors.background },
   header: { ...CONTENT_COLUMN, minHeight: 64, paddingHorizontal: 4, paddingVertical: 4 },
-  titles: { paddingRight: 4 },
+  titles: { paddingLeft: 4 },
+  lastInHeader: { paddingRight: 12 },
 }));

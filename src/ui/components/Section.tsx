@@ -13,7 +13,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <View>
-      <Row spread wrap style={action ? styles.headerWithAction : styles.header}>
+      <Row spread style={action ? styles.headerWithAction : styles.header}>
         <Text variant="label" color="secondaryText" role="heading">
           {title}
         </Text>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/metrics';
 import { createStylesHook } from '../theme/ThemeProvider';
+import { LimitedFontScale } from './LimitedFontScale';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,9 +31,11 @@ export function SegmentedControl<Value extends string>(
             style={[styles.segment, { minWidth }]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <Text variant="label" color={isSelected ? 'text' : 'secondaryText'} align="center">
-                {label}
-              </Text>
+              <LimitedFontScale>
+                <Text variant="label" color={isSelected ? 'text' : 'secondaryText'} align="center">
+                  {label}
+                </Text>
+              </LimitedFontScale>
             </View>
           </Touchable>
         );

@@ -5,16 +5,14 @@ interface ColumnProps extends ViewProps {
   gap?: number;
   /** Takes the remaining space of its parent. */
   fill?: boolean;
-  /** Takes the remaining space, but never less than its content needs. */
-  grow?: boolean;
   align?: 'flex-start' | 'center' | 'stretch';
 }
 
-export function Column({ gap, fill, grow, align, style, ...props }: ColumnProps): ReactNode {
+export function Column({ gap, fill, align, style, ...props }: ColumnProps): ReactNode {
   return (
     <View
       {...props}
-      style={[{ gap, alignItems: align }, fill && styles.fill, grow && styles.grow, style]}
+      style={[{ rowGap: gap, columnGap: gap, alignItems: align }, fill && styles.fill, style]}
     />
   );
 }
@@ -46,7 +44,6 @@ export function Row({
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
-  grow: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between', rowGap: 4 },

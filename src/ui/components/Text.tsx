@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorRole } from '../theme/colors';
 import { TEXT_STYLES } from '../theme/metrics';
 import { useColors } from '../theme/ThemeProvider';
+import { TextSizeFactorContext } from './LimitedFontScale';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -21,12 +22,16 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const sizeFactor = useContext(TextSizeFactorContext);
+  const { fontSize, lineHeight } = TEXT_STYLES[variant];
   const colorRole = color ?? (variant === 'secondary' ? 'secondaryText' : 'text');
   return (
     <NativeText
+      lineBreakStrategyIOS="standard"
       {...props}
       style={[
         TEXT_STYLES[variant],
+        { fontSize: fontSize * sizeFactor, lineHeight: lineHeight * sizeFactor },
         fill ? styles.fill : styles.shrink,
         { color: colors[colorRole], textAlign: align },
         style,

@@ -4,6 +4,7 @@ import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonMessages } from '../../i18n/messages/common';
 import { IconButton } from '../components/IconButton';
+import { LimitedFontScale } from '../components/LimitedFontScale';
 import { Text } from '../components/Text';
 import { useMessages } from '../hooks/useMessages';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_MARGIN } from '../theme/metrics';
@@ -28,9 +29,11 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
     >
       <View role="dialog" aria-label={title} style={[styles.sheet, { maxHeight, paddingBottom }]}>
         <View style={styles.header}>
-          <Text variant="heading" role="heading" numberOfLines={2} fill>
-            {title}
-          </Text>
+          <LimitedFontScale>
+            <Text variant="heading" role="heading" numberOfLines={2} fill>
+              {title}
+            </Text>
+          </LimitedFontScale>
           <IconButton
             icon="close"
             label={common.close}

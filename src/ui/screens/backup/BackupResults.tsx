@@ -15,7 +15,11 @@ export interface CompletedBackup {
   directoryName: string;
 }
 
-function describeResult(result: BackupResult, language: Language): ResultRow {
+function describeResult(
+  result: BackupResult,
+  language: Language,
+  showsFileName: boolean,
+): ResultRow {
   const messages = backupMessages[language];
   const title = result.projectName;
   if (result.status === 'cancelled') {
@@ -26,13 +30,15 @@ function describeResult(result: BackupResult, language: Language): ResultRow {
     return { outcome: 'failed', title, detailLines: [description.title, description.nextStep] };
   }
   const hasWarning = result.missingFileCount > 0;
-  const statusText =
-    result.status === 'saved' ? messages.saved(result.fileName) : messages.unchanged;
   return {
     outcome: 'done',
     title,
     hasWarning,
-    detailLines: [statusText, hasWarning && messages.missingFiles(result.missingFileCount)],
+    detailLines: [
+      messages[result.status],
+      showsFileName && result.fileName,
+      hasWarning && messages.missingFiles(result.missingFileCount),
+    ],
   };
 }
 
@@ -45,7 +51,7 @@ export function BackupResults({
   const language = useLanguage();
   const messages = useMessages(backupMessages);
   const common = useMessages(commonMessages);
-  const rows = results.map((result) => describeResult(result, language));
+  const rows = results.map((result) => describeResult(result, language, results.length === 1));
   const doneCount = countDoneRows(rows);
   return (
     <>

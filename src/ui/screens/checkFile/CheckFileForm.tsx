@@ -7,6 +7,7 @@ import { StatusMessage } from '../../components/EmptyState';
 import { FormContent } from '../../components/FormContent';
 import { PickerTarget } from '../../components/PickerTarget';
 import { TextField } from '../../components/TextField';
+import { useIsSingleColumnLayout } from '../../hooks/useIsCompactLayout';
 import { useMessages } from '../../hooks/useMessages';
 import { MONOSPACE_FONT } from '../../theme/metrics';
 
@@ -24,6 +25,8 @@ export function CheckFileForm({
   onPickFile,
 }: CheckFileFormProps): ReactNode {
   const messages = useMessages(checkFileMessages);
+  // With very large text, the introduction would push the field's error off the screen.
+  const hasIntroduction = !useIsSingleColumnLayout();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function submitHash(): void {
@@ -52,7 +55,7 @@ export function CheckFileForm({
         />
       }
     >
-      <StatusMessage title={messages.introTitle} body={messages.introBody} />
+      {hasIntroduction && <StatusMessage title={messages.introTitle} body={messages.introBody} />}
       <PickerTarget
         icon="file-search-outline"
         label={messages.chooseFile}

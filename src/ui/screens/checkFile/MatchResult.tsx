@@ -13,6 +13,7 @@ import { STATE_APPEARANCE } from '../../components/StateChip';
 import { VersionRow } from '../../components/VersionRow';
 import { VirtualList } from '../../components/VirtualList';
 import { getDocTypeIcon } from '../../features/docTypes/getDocTypeIcon';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useMessages } from '../../hooks/useMessages';
 import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
@@ -108,6 +109,8 @@ export function MatchResult({
   hashPrefix: string;
   subjectCard: ReactNode;
 }): ReactNode {
+  // In a compact layout, the hash would push the answer off the screen.
+  const isSummaryFirst = useIsCompactLayout();
   const query = useScreenQuery(['hashMatches', hashPrefix], (services) =>
     findHashMatches(services, hashPrefix),
   );
@@ -121,10 +124,11 @@ export function MatchResult({
       getItemKey={(match) => `${match.versionId} ${match.kind} ${match.sha256}`}
       header={
         <View style={styles.header}>
-          {subjectCard}
+          {!isSummaryFirst && subjectCard}
           <Card>
             <MatchSummary matches={matches} />
           </Card>
+          {isSummaryFirst && subjectCard}
         </View>
       }
       renderItem={(match) => <MatchCard match={match} hasHeader={matches.length > 1} />}

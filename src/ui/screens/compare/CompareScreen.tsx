@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card, TouchableCard } from '../../components/Card';
 import { EmptyState, StatusMessage } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
+import { LimitedFontScale } from '../../components/LimitedFontScale';
 import { ScreenFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -54,13 +55,15 @@ function VersionSelector({
         label={[label, versionText, terms.state[selectedVersion.state]]}
         onPress={showPicker}
       >
-        <Row spread>
-          <Text variant="title">{versionText}</Text>
-          <Icon name="unfold-more-horizontal" size={20} />
-        </Row>
-        <Row>
-          <StateChip state={selectedVersion.state} />
-        </Row>
+        <LimitedFontScale>
+          <Row spread>
+            <Text variant="title">{versionText}</Text>
+            <Icon name="unfold-more-horizontal" size={20} />
+          </Row>
+          <Row>
+            <StateChip state={selectedVersion.state} />
+          </Row>
+        </LimitedFontScale>
       </TouchableCard>
     </Column>
   );

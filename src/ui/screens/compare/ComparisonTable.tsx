@@ -7,6 +7,7 @@ import { termMessages } from '../../../i18n/messages/terms';
 import { CardList } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsSingleColumnLayout } from '../../hooks/useIsCompactLayout';
 import { useMessages } from '../../hooks/useMessages';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { createStylesHook } from '../../theme/ThemeProvider';
@@ -40,6 +41,7 @@ export function ComparisonTable({ left, right }: { left: Version; right: Version
   const { notConfirmed } = useMessages(compareMessages);
   const { noMemo } = useMessages(commonMessages);
   const { formatDateTime } = useTimeFormatter();
+  const isSingleColumn = useIsSingleColumnLayout();
   const fields: ComparedField[] = [
     { label: terms.fileName, getValue: ({ fileName }) => fileName },
     { label: terms.addedAt, getValue: ({ addedAt }) => formatDateTime(addedAt) },
@@ -57,11 +59,22 @@ export function ComparisonTable({ left, right }: { left: Version; right: Version
           <Text variant="label" color="secondaryText">
             {field.label}
           </Text>
-          <Row align="stretch">
-            <ComparisonCell field={field} version={left} />
-            <View style={styles.divider} />
-            <ComparisonCell field={field} version={right} />
-          </Row>
+          {isSingleColumn ? (
+            [left, right].map((version) => (
+              <Row key={version.id} gap={12} align="flex-start">
+                <Text variant="emphasis" aria-hidden style={styles.number}>
+                  {terms.shortVersion(version.versionNo)}
+                </Text>
+                <ComparisonCell field={field} version={version} />
+              </Row>
+            ))
+          ) : (
+            <Row align="stretch">
+              <ComparisonCell field={field} version={left} />
+              <View style={styles.divider} />
+              <ComparisonCell field={field} version={right} />
+            </Row>
+          )}
         </Column>
       ))}
     </CardList>
@@ -70,5 +83,6 @@ export function ComparisonTable({ left, right }: { left: Version; right: Version
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingLeft: 16, paddingRight: 8, paddingVertical: 12 },
+  number: { fontVariant: ['tabular-nums'] },
   divider: { width: 1, marginRight: 4, backgroundColor: colors.divider },
 }));

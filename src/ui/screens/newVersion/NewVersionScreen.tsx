@@ -65,15 +65,7 @@ function NewVersionForm({ docType, versions }: VersionHistory): ReactNode {
       subtitle={messages.form.subtitle(docType.name, docType.nextVersionNo)}
       exit="close"
     >
-      <FormContent
-        actions={
-          <Button
-            label={messages.form.save}
-
-            {...submitProps}
-          />
-        }
-      >
+      <FormContent actions={<Button label={messages.form.save} {...submitProps} />}>
         <FileSection selection={selection} earlierVersions={versions} />
         <MemoField form={form} />
         {versions[0] && <PreviousVersion version={versions[0]} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { savePhotoPair } from '../../../commands/photoPairs';
 import { hasErrorCode } from '../../../domain/errors';
@@ -14,6 +14,7 @@ import { ErrorNotice, Notice } from '../../components/Notice';
 import { ScreenFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { Footnote } from '../../components/Section';
+import { PHOTO_SIDES } from '../../features/photos/PhotoPairContent';
 import { useVersionDetail } from '../../hooks/sharedQueries';
 import { useCommand } from '../../hooks/useCommand';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -21,7 +22,7 @@ import { useGeneratedId } from '../../hooks/useGeneratedId';
 import { useMessages } from '../../hooks/useMessages';
 import { useServices } from '../../hooks/useServices';
 import type { RouteProps } from '../../navigation/routes';
-import { PhotoSlotsCard } from './PhotoSlotsCard';
+import { PhotoSlotCard } from './PhotoSlotCard';
 import { usePhotoSlots, type PhotoSlots } from './usePhotoSlots';
 
 function ImportErrorNotice({ slots: { error, clearError } }: { slots: PhotoSlots }): ReactNode {
@@ -79,6 +80,11 @@ function PhotoPairForm({
     successMessage: messages.saved,
     onDiscard: slots.discardPhotos,
   });
+  // Until there is something to save, the bottom bar opens the camera for the first empty slot.
+  const emptySide = PHOTO_SIDES.find((side) => slots.photos[side] === null);
+  const hasChangesToSave = before !== null && (slots.hasUnsavedPhotos || form.formState.isDirty);
+  const offersCamera =
+    emptySide !== undefined && !hasChangesToSave && !isImporting && !slots.isCameraDenied;
 
   return (
     <Screen
@@ -88,18 +94,29 @@ function PhotoPairForm({
     >
       <FormContent
         actions={
-          <Button
-            label={before && !after ? messages.saveBeforeOnly : messages.savePair}
-
-            {...submitProps}
-          />
+          offersCamera ? (
+            <Button
+              label={messages.takePhoto[emptySide]}
+              icon="camera-outline"
+              onPress={() => slots.pickPhoto(emptySide, 'camera')}
+            />
+          ) : (
+            <Button
+              label={before && !after ? messages.saveBeforeOnly : messages.savePair}
+              {...submitProps}
+            />
+          )
         }
       >
         {pendingPair && before && (
           <Notice tone="accent" icon="restore" title={messages.recovered} />
         )}
-        <ImportErrorNotice slots={slots} />
-        <PhotoSlotsCard slots={slots} />
+        {PHOTO_SIDES.map((side) => (
+          <Fragment key={side}>
+            {side === slots.requestedSide && <ImportErrorNotice slots={slots} />}
+            <PhotoSlotCard slots={slots} side={side} />
+          </Fragment>
+        ))}
         {hasImportTime && <Footnote>{messages.importTimeHint}</Footnote>}
         <FormField
           control={form.control}

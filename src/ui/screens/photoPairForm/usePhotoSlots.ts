@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { discardPendingPhotoPair, savePendingPhotoPair } from '../../../commands/photoPairs';
 import { discardStagedFile, stagePhoto, type StagedPhoto } from '../../../commands/staging';
+import { hasErrorCode } from '../../../domain/errors';
 import type { PendingPhotoPair, PhotoSide } from '../../../domain/photoPair';
 import type { PhotoSource, PickedPhoto } from '../../../services/pickers';
 import { useCommand } from '../../hooks/useCommand';
@@ -29,7 +30,10 @@ export interface PhotoSlots {
   hasUnsavedPhotos: boolean;
   /** The slot whose photo is being imported. */
   busySide: PhotoSide | null;
+  /** The slot of the latest request, to which `error` belongs. */
+  requestedSide: PhotoSide;
   error: Error | null;
+  isCameraDenied: boolean;
   clearError: () => void;
   pickPhoto: (side: PhotoSide, source: PhotoSource) => void;
   removeAfterPhoto: () => void;
@@ -44,6 +48,7 @@ export function usePhotoSlots(options: PhotoSlotsOptions): PhotoSlots {
   const [photos, setPhotos] = useState(options.initialPhotos);
   const [hasUnsavedPhotos, setHasUnsavedPhotos] = useState(recoveredSide !== undefined);
   const [busySide, setBusySide] = useState<PhotoSide | null>(null);
+  const [requestedSide, setRequestedSide] = useState<PhotoSide>('before');
   const stagedPhotosRef = useRef<StagedPhoto[]>([]);
   // Orders a discard after a running import, which would otherwise persist the form again.
   const [importLock] = useState(() => new Mutex());
@@ -65,6 +70,7 @@ export function usePhotoSlots(options: PhotoSlotsOptions): PhotoSlots {
   }
 
   async function importPhoto({ side, launchPicker }: PickRequest): Promise<void> {
+    setRequestedSide(side);
     let stagedPhoto: StagedPhoto | null = null;
     try {
       await persistForm(side, photos);
@@ -124,7 +130,9 @@ export function usePhotoSlots(options: PhotoSlotsOptions): PhotoSlots {
     photos,
     hasUnsavedPhotos,
     busySide,
+    requestedSide,
     error: importCommand.error,
+    isCameraDenied: hasErrorCode(importCommand.error, 'camera_denied'),
     clearError: importCommand.clearError,
     pickPhoto: (side, source) =>
       importCommand.run({ side, launchPicker: () => services.photoPicker.pickPhoto(source) }),

@@ -1,10 +1,14 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
+import { LimitedFontScale } from '../../components/LimitedFontScale';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/ThemeProvider';
+
+/** iOS maps the `tab` role to no accessibility trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The tabs fill the width, and scroll when enlarged text makes them wider than the screen. */
 export function ProjectTabBar({
@@ -29,15 +33,17 @@ export function ProjectTabBar({
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               label={label}
               onPress={() => navigation.navigate(route.name)}
               style={styles.tab}
             >
-              <Text variant="emphasis" color={isSelected ? 'primary' : 'secondaryText'}>
-                {label}
-              </Text>
+              <LimitedFontScale>
+                <Text variant="emphasis" color={isSelected ? 'primary' : 'secondaryText'}>
+                  {label}
+                </Text>
+              </LimitedFontScale>
               {isSelected && <View style={styles.indicator} />}
             </Touchable>
           );

@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { StateChip } from '../../components/StateChip';
 import { Text } from '../../components/Text';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useMessages } from '../../hooks/useMessages';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { useAppNavigation } from '../../navigation/routes';
@@ -20,11 +21,20 @@ export const ProjectCard = memo(function ProjectCard({
   const navigation = useAppNavigation();
   const messages = useMessages(projectListMessages);
   const terms = useMessages(termMessages);
+  const isCompact = useIsCompactLayout();
   const statusText = terms.projectStatus[project.status];
   const updatedText = messages.updated(useTimeFormatter().formatShortDate(project.updatedAt));
   const awaitsPhotos = project.status === 'open' && project.incompletePairCount > 0;
   const photoReminder = awaitsPhotos && messages.afterPhotosToAdd(project.incompletePairCount);
   const badgeTexts = project.badges.map(({ name, state }) => `${name} ${terms.state[state]}`);
+  const status = (
+    <Row gap={4} style={!isCompact && styles.status}>
+      {project.status === 'closed' && <Icon name="archive-outline" size={14} />}
+      <Text variant="label" color="secondaryText">
+        {statusText}
+      </Text>
+    </Row>
+  );
   return (
     <TouchableCard
       label={[project.name, statusText, project.site, ...badgeTexts, updatedText, photoReminder]}
@@ -35,12 +45,7 @@ export const ProjectCard = memo(function ProjectCard({
           <Text variant="heading" numberOfLines={3} fill>
             {project.name}
           </Text>
-          <Row gap={4} style={styles.status}>
-            {project.status === 'closed' && <Icon name="archive-outline" size={14} />}
-            <Text variant="label" color="secondaryText">
-              {statusText}
-            </Text>
-          </Row>
+          {!isCompact && status}
         </Row>
         {project.site !== '' && (
           <Row gap={4}>
@@ -60,6 +65,7 @@ export const ProjectCard = memo(function ProjectCard({
       )}
       <Row wrap spread>
         <Text variant="secondary">{updatedText}</Text>
+        {isCompact && status}
         {photoReminder && (
           <Text variant="label" color="warningText">
             {photoReminder}

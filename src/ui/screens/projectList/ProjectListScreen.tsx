@@ -8,6 +8,7 @@ import { listProjects } from '../../../queries/listProjects';
 import { Button, TextButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { LimitedFontScale } from '../../components/LimitedFontScale';
 import { QueryFallback } from '../../components/QueryFallback';
 import { ScreenFrame } from '../../components/Screen';
 import { Row } from '../../components/Stack';
@@ -48,9 +49,11 @@ export function ProjectListScreen({ navigation }: RouteProps<'ProjectList'>): Re
   return (
     <ScreenFrame>
       <Row gap={0} style={styles.header}>
-        <Text variant="display" role="heading" fill>
-          {messages.title}
-        </Text>
+        <LimitedFontScale>
+          <Text variant="display" role="heading" fill>
+            {messages.title}
+          </Text>
+        </LimitedFontScale>
         {!isEmpty && (
           <IconButton
             icon="file-search-outline"

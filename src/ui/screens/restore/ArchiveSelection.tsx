@@ -56,12 +56,9 @@ function ArchiveCard({ inspection, isSelected, onToggle }: ArchiveCardProps): Re
           {messages.contents(summary.docTypeCount, summary.versionCount, summary.photoPairCount)}
         </Text>
         <Text variant="secondary">
-          {[
-            terms.projectStatus[summary.projectStatus],
-            updated(formatDateTime(summary.updatedAt)),
-            formatFileSize(summary.totalBytes),
-          ].join(' · ')}
+          {`${terms.projectStatus[summary.projectStatus]} · ${formatFileSize(summary.totalBytes)}`}
         </Text>
+        <Text variant="secondary">{updated(formatDateTime(summary.updatedAt))}</Text>
         {summary.missingFileCount > 0 && (
           <Text variant="label" color="warningText">
             {missingFiles(summary.missingFileCount)}

@@ -58,7 +58,7 @@ export function RestoreResults({ results, onPickAgain }: RestoreResultsProps): R
         summary={messages.summary(countDoneRows(rows), rows.length)}
       />
       <BottomBar>
-        <Button label={messages.chooseFiles} variant="tonal" onPress={onPickAgain} />
+        <Button label={messages.restoreMore} variant="tonal" onPress={onPickAgain} />
         <Button label={common.done} onPress={navigation.popToTop} />
       </BottomBar>
     </>

@@ -44,14 +44,11 @@ export function ConfirmVersionDialog({
             detail={confirmedVersion.fileName}
           />
         )}
-        {photoPairCount > 0 && (
-          <InfoRow
-            icon="image-multiple-outline"
-            title={confirm.recordedPairs(completePairCount)}
-            detail={
-              incompletePairCount > 0 ? confirm.incompletePairs(incompletePairCount) : undefined
-            }
-          />
+        {completePairCount > 0 && (
+          <InfoRow icon="image-multiple-outline" title={confirm.recordedPairs(completePairCount)} />
+        )}
+        {incompletePairCount > 0 && (
+          <InfoRow icon="clock-outline" title={confirm.incompletePairs(incompletePairCount)} />
         )}
       </CardList>
     </CommandDialog>

@@ -31,7 +31,7 @@ export function defineCheckFileStates({ checkFile, common, input, sample }: AppT
   const chooseFile = combineSteps(openScreen, pressButton(checkFile.chooseFile));
   const checkHash = pressButton(checkFile.checkHash);
   return {
-    'check-file-start': { steps: [openScreen], expectedText: checkFile.introTitle },
+    'check-file-start': { steps: [openScreen], expectedText: checkFile.chooseFile },
     'check-file-hashing': {
       steps: [
         suspendOperation(/^fileSystem.hashFile/),

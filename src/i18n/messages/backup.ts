@@ -67,7 +67,7 @@ export const backupMessages = defineMessages({
     projectCount: (count) => `${count}件の案件`,
     introTitle: '手元に残す完全な控え',
     introBody:
-      '案件ごとに1つのZIPファイルを作ります。このアプリがなくても開けます。確認者にはPDFを渡してください。',
+      '案件ごとにZIPファイルを作ります。\nこのアプリがなくても開けます。\n確認者にはPDFを渡してください。',
     contentsTitle: '含まれるもの',
     versions: 'すべての版の元ファイル',
     versionsDetail: '下書きと旧版も含みます',

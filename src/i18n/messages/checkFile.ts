@@ -69,10 +69,9 @@ export const checkFileMessages = defineMessages({
     newerDraft: (versionNo) => `第${versionNo}版の下書きがあります。`,
     thisFile: 'このファイル',
     severalTitle: (count) => `${count}件が一致しました`,
-    severalBody: '同じファイルが複数の場所に登録されています。',
+    severalBody: '同じファイルが\n複数登録されています。',
     ambiguousBody: '先頭が同じ別のファイルがあります。ハッシュ値の続きも入力してください。',
     noMatchTitle: '一致するものはありません',
-    noMatchBody:
-      'このハッシュ値の版や写真はありません。見た目が同じでも、保存し直すとハッシュ値は変わります。',
+    noMatchBody: '見た目が同じでも、保存し直すと\nハッシュ値は変わります。',
   },
 });

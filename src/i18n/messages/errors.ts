@@ -238,7 +238,7 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
       'ファイルが途中で切れているか、破損しています。もう一度コピーまたはダウンロードしてください。',
     ],
     archive_unrelated: [
-      'このアプリのバックアップではありません',
+      'このアプリの\nバックアップではありません',
       'このアプリのバックアップ機能で作成したZIPファイルを選んでください。',
     ],
     archive_unsupported_zip: [

@@ -16,8 +16,7 @@ export const historyMessages = defineMessages({
   ja: {
     kind: { confirmation: '版の確定', photo_addendum: '確定後の写真追加' },
     emptyTitle: '確定版はまだありません',
-    emptyBody:
-      '版を確定するたびに、その時点の内容がここに記録されます。PDFはこの記録から作成します。',
+    emptyBody: '版を確定すると、ここに記録します。\nPDFはこの記録から作成します。',
     snapshots: '確定記録（古い順）',
     absent: '確定版なし',
     recordedAt: (dateTime) => `${dateTime} に記録`,

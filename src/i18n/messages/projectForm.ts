@@ -17,6 +17,6 @@ export const projectFormMessages = defineMessages({
     create: '案件を作成',
     created: '案件を作成しました',
     saved: '案件を保存しました',
-    snapshotHint: 'PDFには、最後に版を確定した時点の案件情報が記載されます。',
+    snapshotHint: 'PDFには、最後の確定時の案件情報を記載します。',
   },
 });

@@ -31,7 +31,7 @@ export const projectListMessages = defineMessages({
     emptyTitle: '案件はまだありません',
     emptyBody: '計算書・図面・証明書の\nすべての版を残せます。\nアカウントも通信も不要です。',
     noMatchTitle: '該当する案件がありません',
-    noMatchBody: '対象は案件名・建設地・建築主・備考です。検索語を減らしてください。',
+    noMatchBody: '案件名・建設地・建築主・備考を\n少ない語で検索してみてください。',
     noProjectsWithStatus: { open: '進行中の案件はありません', closed: '終了した案件はありません' },
     statusHint: '案件は「概要」タブで終了するまで\n進行中のままです。',
     showAll: 'すべての案件を表示',

@@ -68,7 +68,7 @@ export const settingsMessages = defineMessages({
     totalStorage: 'この端末にある図書と写真',
     sharedFilesHint: '複数の案件で使う同じファイルは、1つだけ保存します。',
     noStorageTitle: 'データはまだありません',
-    noStorageBody: '案件ごとの容量と最終バックアップがここに表示されます。',
+    noStorageBody: '案件ごとの容量と最終バックアップが\nここに表示されます。',
     app: 'アプリ',
     about: 'このアプリについて',
     version: (appVersion) => `バージョン ${appVersion}`,

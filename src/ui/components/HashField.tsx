@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { splitHash } from '../../domain/hash';
 import { commonMessages } from '../../i18n/messages/common';
 import { useCommand } from '../hooks/useCommand';
@@ -14,6 +14,8 @@ import { Text } from './Text';
 /** Two groups of eight digits. Lines break only between blocks, so they are equally long. */
 const BLOCK_LENGTH = 16;
 const GROUP_LENGTH = 8;
+/** Holds two blocks but not three. */
+const MAX_LINE_WIDTH = 300;
 
 /** Shows a hash in groups of eight, and copies it without spaces. */
 export function HashField({
@@ -26,6 +28,7 @@ export function HashField({
   const { device } = useServices();
   const common = useMessages(commonMessages);
   const isCompact = useIsCompactLayout();
+  const maxWidth = MAX_LINE_WIDTH * useWindowDimensions().fontScale;
   const showToast = useToast();
   const copyCommand = useCommand(async () => {
     await device.copyText(sha256);
@@ -36,7 +39,7 @@ export function HashField({
       <Text variant="secondary" aria-hidden>
         {label}
       </Text>
-      <Row wrap accessible aria-label={`${label} ${sha256}`} style={styles.digits}>
+      <Row wrap accessible aria-label={`${label} ${sha256}`} style={[styles.digits, { maxWidth }]}>
         {splitHash(sha256, BLOCK_LENGTH).map((block, index) => (
           <Text key={index} variant="hash" style={isCompact && styles.compactText}>
             {splitHash(block, GROUP_LENGTH).join(' ')}

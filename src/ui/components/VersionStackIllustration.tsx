@@ -23,7 +23,7 @@ export function VersionStackIllustration({ size = 152 }: { size?: number }): Rea
           opacity={0.32}
           transform="translate(-8 3) rotate(-5 82 73)"
         />
-        <Rect {...sheet} fill={surface} />
+        <Rect {...sheet} fill={surface} stroke={primary} strokeOpacity={0.45} strokeWidth={1.5} />
         <Path
           d="M60 48h32M60 62h44M60 76h36"
           stroke={primary}

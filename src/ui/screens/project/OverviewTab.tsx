@@ -24,6 +24,7 @@ const MAX_HEADER_NAME_LENGTH = 24;
 function SourceProjectRow({ overview }: { overview: ProjectOverview }): ReactNode {
   const navigation = useAppNavigation();
   const messages = useMessages(projectMessages);
+  const terms = useMessages(termMessages);
   const { project, sourceProject } = overview;
   const recordId = formatRecordId(project.duplicatedFromId ?? '');
   if (sourceProject === null) {
@@ -32,7 +33,7 @@ function SourceProjectRow({ overview }: { overview: ProjectOverview }): ReactNod
   return (
     <ActionRow
       title={messages.duplicatedFrom}
-      detail={`${sourceProject.name} · ${recordId}`}
+      detail={`${sourceProject.name}\n${terms.recordId} ${recordId}`}
       onPress={() => navigation.navigate('Project', { projectId: sourceProject.id })}
     />
   );

@@ -40,7 +40,7 @@ function VersionContent({ detail }: { detail: VersionDetail }): ReactNode {
   const requireOpenProject = useOpenProjectGuard(project);
   const { openCommand, shareCommand } = useFileSharing(() => exportStoredFile(services, version));
   const stateChip = (
-    <Row style={styles.stateChip}>
+    <Row style={!isCompact && styles.headerChip}>
       <StateChip state={version.state} />
     </Row>
   );
@@ -122,4 +122,4 @@ export function VersionScreen({ route }: RouteProps<'Version'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ stateChip: { paddingRight: 12 } });
+const styles = StyleSheet.create({ headerChip: { paddingHorizontal: 12 } });

@@ -48,8 +48,8 @@ CREATE TABLE versions (
 ) STRICT, WITHOUT ROWID;
 CREATE UNIQUE INDEX versions_one_confirmed ON versions (doc_type_id) WHERE state = 'confirmed';
 CREATE INDEX versions_by_doc_type ON versions (doc_type_id, version_no, state);
-CREATE INDEX versions_by_project ON versions (project_id);
-CREATE INDEX versions_by_sha256 ON versions (sha256);
+CREATE INDEX versions_by_project ON versions (project_id, sha256, file_size);
+CREATE INDEX versions_by_sha256 ON versions (sha256, file_size);
 
 CREATE TABLE snapshots (
   id TEXT PRIMARY KEY,

@@ -81,3 +81,9 @@ body:has(.phone-frame) {
     background: #39435a;
   }
 }
+
+/* A covered screen keeps its layout, as on a phone. Without one, its list would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -127,6 +127,7 @@ export class FakeDirectoryPicker implements DirectoryPicker {
     return {
       name: 'Documents',
       listFileNames: async () => [...this.savedFiles.keys()],
+      getFileSize: async (fileName) => this.savedFiles.get(fileName)?.length ?? null,
       saveFile: async (file) => this.saveFile(file),
     };
   }

@@ -76,7 +76,7 @@ function interceptDirectoryPicker(
     async pickDirectory() {
       await interceptor('directoryPicker.pickDirectory');
       const directory = await picker.pickDirectory();
-      const methodNames = ['listFileNames', 'saveFile'] as const;
+      const methodNames = ['listFileNames', 'getFileSize', 'saveFile'] as const;
       return directory && interceptMethods(interceptor, 'directory', directory, methodNames);
     },
   };

@@ -1,4 +1,4 @@
-import { copyFile, readdir, rename } from 'node:fs/promises';
+import { copyFile, readdir, rename, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { ExportedFile } from '../../src/services/fileSharer';
 import type { PickedDirectory } from '../../src/services/pickers';
@@ -16,6 +16,10 @@ export class NodeDirectory implements PickedDirectory {
 
   async listFileNames(): Promise<string[]> {
     return (await readdir(this.directoryPath)).filter((name) => name !== PARTIAL_FILE_NAME);
+  }
+
+  async getFileSize(fileName: string): Promise<number> {
+    return (await stat(path.join(this.directoryPath, fileName))).size;
   }
 
   async saveFile({ uri, fileName }: ExportedFile): Promise<void> {

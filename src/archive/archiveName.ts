@@ -16,18 +16,25 @@ function createNameSuffix(project: Project, contentDigest: string): string {
   return `_${formatRecordId(project.id)}_${getArchiveDate(project)}_${digestPrefix}.zip`;
 }
 
-/** `contentDigest` is the SHA-256 of the archive's project JSON. */
-export function createArchiveName(project: Project, contentDigest: string): string {
-  const suffix = createNameSuffix(project, contentDigest);
+/** `contentDigest` is the SHA-256 of the archive's project JSON. Copies from 2 are numbered. */
+export function createArchiveName(
+  project: Project,
+  contentDigest: string,
+  copyNo: number = 1,
+): string {
+  const suffix = (copyNo > 1 ? ` (${copyNo})` : '') + createNameSuffix(project, contentDigest);
   return createSafeFileName(project.name, suffix, MAX_ARCHIVE_NAME_BYTES);
 }
 
-/** Compares the ASCII suffix only, because a storage provider may decompose or alter the rest. */
-export function findArchiveName(
+/**
+ * Compares the ASCII suffix only, because a storage provider may decompose or alter the rest.
+ * Hidden names are skipped: they are macOS metadata or files in Android's trash.
+ */
+export function listArchiveNames(
   fileNames: readonly string[],
   project: Project,
   contentDigest: string,
-): string | null {
+): string[] {
   const suffix = createNameSuffix(project, contentDigest);
-  return fileNames.find((fileName) => fileName.endsWith(suffix)) ?? null;
+  return fileNames.filter((fileName) => fileName.endsWith(suffix) && !fileName.startsWith('.'));
 }

@@ -1,12 +1,14 @@
 import { listPairPhotos } from '../domain/photoPair';
-import type { ProjectRows } from '../domain/projectRows';
+import { listReferencedFiles, type ProjectRows } from '../domain/projectRows';
 
-/** What orders two states of one project. It is small, so that many can be kept in memory. */
+/** What orders two states of one project. */
 export interface Generation {
   isClosed: boolean;
   snapshotIds: string[];
   nextVersionNoByDocTypeId: Map<string, number>;
   updatedAtMilliseconds: number;
+  /** The hashes of the project's documents and photos. */
+  fileHashes: ReadonlySet<string>;
   /** Types and photos together. */
   itemCount: number;
 }
@@ -17,6 +19,7 @@ export function getGeneration(rows: ProjectRows): Generation {
     snapshotIds: rows.snapshots.map((snapshot) => snapshot.id),
     nextVersionNoByDocTypeId: new Map(rows.docTypes.map((row) => [row.id, row.nextVersionNo])),
     updatedAtMilliseconds: Date.parse(rows.project.updatedAt),
+    fileHashes: new Set(listReferencedFiles(rows).map((file) => file.sha256)),
     itemCount: rows.docTypes.length + rows.photoPairs.flatMap(listPairPhotos).length,
   };
 }
@@ -44,10 +47,11 @@ export function compareGenerations(left: Generation, right: Generation): number 
   );
 }
 
-/** False when `generation` has a snapshot that `other` lacks, as after work on two phones. */
+/** False when `generation` has a snapshot or file that `other` lacks, as after work on two phones. */
 export function isSupersededBy(generation: Generation, other: Generation): boolean {
   return (
     compareGenerations(generation, other) < 0 &&
-    generation.snapshotIds.every((id, index) => id === other.snapshotIds[index])
+    generation.snapshotIds.every((id, index) => id === other.snapshotIds[index]) &&
+    [...generation.fileHashes].every((sha256) => other.fileHashes.has(sha256))
   );
 }

@@ -1,5 +1,11 @@
 import { createSafeFileName, splitFileName } from '../domain/fileName';
-import { getPhotoExtension, type Photo, type PhotoPair, type PhotoSide } from '../domain/photoPair';
+import {
+  getPhotoExtension,
+  PHOTO_SIDES,
+  type Photo,
+  type PhotoPair,
+  type PhotoSide,
+} from '../domain/photoPair';
 import type { ProjectRows } from '../domain/projectRows';
 import type { Language } from '../domain/settings';
 import type { StoredFile } from '../domain/storedFile';
@@ -15,8 +21,6 @@ const MAX_FILE_NAME_BYTES = 160;
 
 /** bagit.py rejects a path with an environment variable, and `unzip` removes a trailing `;1`. */
 const TOOL_METACHARACTERS = /[$;]/g;
-
-const PHOTO_SIDES: PhotoSide[] = ['before', 'after'];
 
 export interface DocumentFile extends StoredFile {
   /** Relative to the root of the bag. */

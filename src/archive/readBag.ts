@@ -1,4 +1,5 @@
 import { AppError } from '../domain/errors';
+import { groupBy } from '../domain/groupBy';
 import { MAX_FILE_BYTES } from '../domain/limits';
 import { listReferencedFiles } from '../domain/projectRows';
 import type { StoredFile } from '../domain/storedFile';
@@ -12,7 +13,6 @@ import {
   type BytesHasher,
   type ManifestEntry,
 } from './bagFiles';
-import { groupBy } from './groupBy';
 import { identifyProjectJson, parseProjectJson, type ProjectArchive } from './projectJson';
 import { validateProjectRows } from './validateProjectRows';
 import { normalizePath, type ZipEntry } from './zip/readZip';

@@ -1,9 +1,9 @@
 import type { DocType } from '../domain/docType';
+import { groupBy } from '../domain/groupBy';
 import { listPairPhotos } from '../domain/photoPair';
 import { listReferencedFiles, type ProjectRows } from '../domain/projectRows';
 import { createSearchKey } from '../domain/searchKey';
 import type { Version } from '../domain/version';
-import { groupBy } from './groupBy';
 import { indexRows, requireRule } from './rowRules';
 import { validateSnapshots } from './validateSnapshots';
 

@@ -1,11 +1,11 @@
 import { docTypeNameSchema } from '../domain/docType';
+import { groupBy } from '../domain/groupBy';
 import type { PhotoPair } from '../domain/photoPair';
 import { projectFieldsSchema } from '../domain/project';
 import type { ProjectRows } from '../domain/projectRows';
 import { parseSnapshotPayload, type Snapshot } from '../domain/snapshot';
 import { mapInTimeSlices } from '../domain/timeSlices';
 import type { Version } from '../domain/version';
-import { groupBy } from './groupBy';
 import { indexRows, parseValue, requireRule, runParser } from './rowRules';
 
 /** The payload's copies of the columns that confirming locks. */

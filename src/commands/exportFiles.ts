@@ -1,3 +1,4 @@
+import { AppError } from '../domain/errors';
 import { createSafeFileName, splitFileName } from '../domain/fileName';
 import type { StoredFile } from '../domain/storedFile';
 import type { ExportedFile } from '../services/fileSharer';
@@ -19,13 +20,21 @@ export function exportStoredFile(
   const { fileSystem } = services;
   return translateStorageErrors(services, 'io_failed', async () => {
     await requireStoredFile(fileSystem, file);
+    const storedUri = getStoredFileUri(fileSystem, file.sha256);
+    const sha256 = await fileSystem.hashFile(storedUri);
+    if (sha256 !== file.sha256) {
+      throw new AppError(
+        'file_corrupt',
+        `the stored file has sha256 ${sha256}, expected ${file.sha256}`,
+      );
+    }
     await requireFreeSpace(services, file.fileSize);
     const { stem, extension } = splitFileName(file.fileName);
     // The iOS share sheet appends a second extension when the first is not in lower case.
     const fileName = createSafeFileName(stem, extension.toLowerCase());
-    const uri = await createExportUri(services, fileName);
+    const uri = await createExportUri(services, fileName, file.sha256);
     try {
-      await fileSystem.copyFile(getStoredFileUri(fileSystem, file.sha256), uri);
+      await fileSystem.copyFile(storedUri, uri);
     } catch (error) {
       await discardTemporaryFile(services, uri);
       throw error;

@@ -9,6 +9,7 @@ import type { Language } from '../domain/settings';
 import { getStoredFileUri } from '../storage/fileStore';
 import { getDerivativeUri } from '../storage/photoDerivatives';
 import { addPhotosToRecord } from './addPhotosToRecord';
+import { renameDocType } from './docTypes';
 import { exportPdf } from './exportPdf';
 import { closeProject } from './projects';
 import { deleteDraft } from './versions';
@@ -88,6 +89,16 @@ it('explains no gap when the version numbers are consecutive', async () => {
   await seedDraft(context, docTypeId);
 
   expect((await exportRecord()).html).not.toContain('belonged to deleted drafts');
+});
+
+it('names a renamed type in the closure bundle as it was at its confirmation', async () => {
+  await seedConfirmedVersion(context, docTypeId);
+  await renameDocType(context.services, { docTypeId, name: 'Floor plans' });
+  await closeProject(context.services, projectId);
+
+  expect((await exportRecord()).lines.join('|')).toMatch(
+    /Closure bundle.*Drawings\|v1.*Version history/,
+  );
 });
 
 it('lists an absent type in the closure bundle', async () => {

@@ -2,10 +2,8 @@ import { AppError } from '../domain/errors';
 import type { PickedFile } from '../services/pickers';
 import type { Services } from '../services/services';
 import { stageFile } from '../storage/stageFile';
-import { attemptCleanup } from '../storage/storageErrors';
 import { discardTemporaryFile } from '../storage/temporaryFiles';
-import { deleteUnreferencedFiles } from './support/deleteUnreferencedFiles';
-import { storeStagedFiles } from './support/storeStagedFiles';
+import { storeRepairedFiles } from './support/storeStagedFiles';
 
 /**
  * Returns a missing file to the store when `pickedFile` has the recorded `sha256`.
@@ -23,11 +21,7 @@ export async function repairFile(
         `pickedFile has sha256 ${stagedFile.sha256}, expected ${sha256}`,
       );
     }
-    await services.writeQueue.runExclusive(async () => {
-      await storeStagedFiles(services, [stagedFile]);
-      // The last row that referenced the file may have been deleted since the picker opened.
-      await attemptCleanup(services, () => deleteUnreferencedFiles(services));
-    });
+    await storeRepairedFiles(services, [stagedFile]);
   } finally {
     await discardTemporaryFile(services, stagedFile.stagedUri);
   }

@@ -12,20 +12,57 @@ export interface ProjectBackup {
 export interface BackupStatus {
   savedAt: Timestamp;
   hasChanged: boolean;
+  /** The number of files that the backup records as missing. */
+  missingFileCount: number;
 }
 
-/** Returns null when the project was never saved to a backup. */
+export interface ProjectBackupSummary {
+  projectId: string;
+  projectName: string;
+  /** Null when the project was never saved to a backup. */
+  backupStatus: BackupStatus | null;
+}
+
+interface BackupRow extends Omit<ProjectBackupSummary, 'backupStatus'> {
+  savedAt: Timestamp | null;
+  hasChanged: number;
+  missingFileCount: number;
+}
+
+const SELECT_BACKUPS = `SELECT id AS projectId, name AS projectName, saved_at AS savedAt,
+    project_backups.update_sequence IS NOT projects.update_sequence AS hasChanged,
+    missing_file_count AS missingFileCount
+  FROM projects LEFT JOIN project_backups ON project_id = id`;
+
+function getBackupStatus({
+  savedAt,
+  hasChanged,
+  missingFileCount,
+}: BackupRow): BackupStatus | null {
+  return savedAt === null ? null : { savedAt, hasChanged: hasChanged === 1, missingFileCount };
+}
+
 export async function findBackupStatus(
   executor: SqlExecutor,
   projectId: string,
 ): Promise<BackupStatus | null> {
-  const row = await executor.getFirstAsync<{ savedAt: Timestamp; hasChanged: number }>(
-    `SELECT saved_at AS savedAt,
-       project_backups.update_sequence IS NOT projects.update_sequence AS hasChanged
-     FROM project_backups JOIN projects ON projects.id = project_id WHERE project_id = ?`,
-    [projectId],
+  const row = await executor.getFirstAsync<BackupRow>(`${SELECT_BACKUPS} WHERE id = ?`, [
+    projectId,
+  ]);
+  return row && getBackupStatus(row);
+}
+
+/** Lists every project with the state of its last backup, the most recently changed first. */
+export async function listBackupSummaries(executor: SqlExecutor): Promise<ProjectBackupSummary[]> {
+  const rows = await executor.getAllAsync<BackupRow>(
+    `${SELECT_BACKUPS} ORDER BY projects.update_sequence DESC`,
+    [],
   );
-  return row && { savedAt: row.savedAt, hasChanged: row.hasChanged === 1 };
+  return rows.map((row) => ({
+    projectId: row.projectId,
+    projectName: row.projectName,
+    backupStatus: getBackupStatus(row),
+  }));
 }
 
 export async function upsertProjectBackup(

@@ -11,12 +11,14 @@ export const CONNECTION_PRAGMAS =
  * library commits or rolls back. `task` must not catch an SQL error and continue: SQLite may have
  * rolled back, and later statements would autocommit.
  */
-export async function runTransaction(
+export async function runTransaction<Result>(
   database: Database,
-  task: (transaction: SqlExecutor) => Promise<void>,
-): Promise<void> {
+  task: (transaction: SqlExecutor) => Promise<Result>,
+): Promise<Result> {
+  let result!: Result;
   await database.withExclusiveTransactionAsync(async (transaction) => {
     await transaction.execAsync(`COMMIT; ${CONNECTION_PRAGMAS} BEGIN IMMEDIATE`);
-    await task(transaction);
+    result = await task(transaction);
   });
+  return result;
 }

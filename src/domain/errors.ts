@@ -12,6 +12,7 @@ export type ErrorCode =
   | 'file_too_large'
   | 'file_unreadable'
   | 'file_missing'
+  | 'file_corrupt'
   | 'file_hash_mismatch'
   | 'image_unreadable'
   | 'camera_denied'

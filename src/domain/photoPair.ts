@@ -18,7 +18,9 @@ export const photoSchema = storedFileSchema.extend({
 
 export type Photo = z.infer<typeof photoSchema>;
 
-export type PhotoSide = 'before' | 'after';
+export const PHOTO_SIDES = ['before', 'after'] as const;
+
+export type PhotoSide = (typeof PHOTO_SIDES)[number];
 
 export interface PhotoPair {
   id: string;

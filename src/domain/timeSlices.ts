@@ -4,6 +4,10 @@ const TIME_SLICE_MILLISECONDS = 12;
 
 type Items<Item> = Iterable<Item> | AsyncIterable<Item>;
 
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 /**
  * Calls `processItem` for each item in turn, and yields to the event loop after each time slice.
  * Awaiting alone does not yield: some file operations are synchronous on a phone.
@@ -18,7 +22,7 @@ export async function forEachInTimeSlices<Item>(
     throwIfCancelled(signal);
     await processItem(item);
     if (performance.now() - sliceStartTime >= TIME_SLICE_MILLISECONDS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartTime = performance.now();
     }
   }

@@ -130,7 +130,7 @@ function createClosure(source: RecordSource): PdfClosure | null {
   const entries = closureBundle.entries.map(({ docTypeName, snapshotId }) => {
     const snapshot = snapshots.find(({ id }) => id === snapshotId) ?? null;
     return {
-      name: docTypeName,
+      name: snapshot?.payload.docTypeName ?? docTypeName,
       confirmedVersion: snapshot && createRecordedVersion(snapshot, 'confirmed', missingHashes),
     };
   });

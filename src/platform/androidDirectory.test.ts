@@ -78,9 +78,10 @@ describe.each([
     provider: 'a provider with opaque IDs',
     treeUri: 'content://com.example.documents/tree/doc%3D1/',
     getDocumentId: (_name, index) => `doc=${index + 2}`,
+    expectedSize: null,
     expectedName: '',
   },
-])('$provider', ({ treeUri, getDocumentId, expectedName }) => {
+])('$provider', ({ treeUri, getDocumentId, expectedName, expectedSize = 7 }) => {
   let pickedDirectory;
   let readDocuments;
 
@@ -96,6 +97,19 @@ describe.each([
   test('saves under fileName and leaves no marker', async () => {
     await pickedDirectory.saveFile(FILE);
     expect(readDocuments()).toEqual({ '図面 #2.pdf': 'content' });
+  });
+
+  test('reports a size only where the provider has readable IDs', async () => {
+    await pickedDirectory.saveFile(FILE);
+    await pickedDirectory.listFileNames();
+    expect(await pickedDirectory.getFileSize(FILE.fileName)).toBe(expectedSize);
+  });
+
+  test('leaves no file after a cancelled save', async () => {
+    await expect(pickedDirectory.saveFile(FILE, { aborted: true })).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+    expect(readDocuments()).toEqual({});
   });
 
   test('copies a file of several chunks', async () => {

@@ -7,7 +7,8 @@ import {
   copyIntoDocument,
   deleteDocument,
   getDirectoryName,
-  listDocumentNames,
+  listDocuments,
+  type DocumentListing,
 } from './storageAccess';
 
 const MARKER_NAME_PATTERN = /^incomplete-[0-9a-f]{16}\.partial$/;
@@ -18,8 +19,7 @@ async function getMarkerName(fileName: string): Promise<string> {
   return `incomplete-${digest.slice(0, 16)}.partial`;
 }
 
-async function listFileNames(directory: Directory): Promise<string[]> {
-  const documentNames = await listDocumentNames(directory);
+async function listCompleteNames(documentNames: string[]): Promise<string[]> {
   const markerNames = new Set(documentNames.filter((name) => MARKER_NAME_PATTERN.test(name)));
   if (markerNames.size === 0) {
     return documentNames;
@@ -39,16 +39,20 @@ async function ensureNameIsUnused(
   fileName: string,
   markerName: string,
 ): Promise<void> {
-  const documentNames = await listDocumentNames(directory);
-  if (documentNames.includes(markerName)) {
+  const listing = await listDocuments(directory);
+  if (listing.has(markerName)) {
     await deleteDocument(directory, fileName);
     await deleteDocument(directory, markerName);
-  } else if (documentNames.includes(fileName)) {
+  } else if (listing.has(fileName)) {
     throw new Error(`fileName ${fileName} exists in the picked directory`);
   }
 }
 
-async function saveFile(directory: Directory, file: ExportedFile): Promise<void> {
+async function saveFile(
+  directory: Directory,
+  file: ExportedFile,
+  signal?: AbortSignal,
+): Promise<void> {
   const markerName = await getMarkerName(file.fileName);
   await ensureNameIsUnused(directory, file.fileName, markerName);
   // A provider appends an extension unless the MIME type matches the one in the name.
@@ -56,7 +60,7 @@ async function saveFile(directory: Directory, file: ExportedFile): Promise<void>
   let document: File | undefined;
   try {
     document = directory.createFile(file.fileName, getMimeType(file.fileName));
-    await copyIntoDocument(new File(file.uri), document);
+    await copyIntoDocument(new File(file.uri), document, signal);
     verifyFileSize(document, file.fileSize);
   } catch (error) {
     // If the partial document cannot be deleted, its marker must stay.
@@ -72,9 +76,17 @@ async function saveFile(directory: Directory, file: ExportedFile): Promise<void>
  * its final name, and an empty marker file beside it declares it incomplete until it is verified.
  */
 export function createAndroidDirectory(directory: Directory): PickedDirectory {
+  let latestListing: DocumentListing = new Map();
   return {
     name: getDirectoryName(directory),
-    listFileNames: () => listFileNames(directory),
-    saveFile: (file) => saveFile(directory, file),
+    async listFileNames() {
+      latestListing = await listDocuments(directory);
+      return listCompleteNames([...latestListing.keys()]);
+    },
+    async getFileSize(fileName) {
+      const uri = latestListing.get(fileName);
+      return uri ? new File(uri).size : null;
+    },
+    saveFile: (file, signal) => saveFile(directory, file, signal),
   };
 }

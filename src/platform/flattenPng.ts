@@ -1,4 +1,5 @@
 import { Unzlib } from 'fflate';
+import { yieldToEventLoop } from '../domain/timeSlices';
 
 const PNG_SIGNATURE_BYTES = 8;
 /** The length, type and CRC fields of a chunk. */
@@ -9,10 +10,6 @@ const RGBA_PIXEL_BYTES = 4;
 const BMP_HEADER_BYTES = 54;
 const ROWS_PER_TASK = 16;
 const CHUNKS_PER_TASK = 8;
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 async function inflateImageData(png: Uint8Array, byteCount: number): Promise<Uint8Array> {
   const view = new DataView(png.buffer, png.byteOffset, png.length);

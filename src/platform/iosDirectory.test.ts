@@ -58,3 +58,13 @@ test.each([
   new File(directory, storedName).create();
   expect(await pickedDirectory.listFileNames()).toEqual([expectedName]);
 });
+
+test('reports the size of a saved file', async () => {
+  await pickedDirectory.saveFile(FILE);
+  expect(await pickedDirectory.getFileSize('plan.pdf')).toBe(7);
+});
+
+test('reports no size for a file that iCloud Drive has not downloaded', async () => {
+  new File(directory, '.plan.pdf.icloud').writeSync('placeholder');
+  expect(await pickedDirectory.getFileSize('plan.pdf')).toBeNull();
+});

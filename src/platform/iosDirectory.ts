@@ -16,6 +16,12 @@ function listFileNames(directory: Directory): string[] {
     .filter((fileName) => fileName !== PARTIAL_FILE_NAME);
 }
 
+/** A file that iCloud Drive has not downloaded does not exist under its own name. */
+function getFileSize(directory: Directory, fileName: string): number | null {
+  const file = new File(directory, fileName);
+  return file.exists ? file.size : null;
+}
+
 async function saveFile(directory: Directory, file: ExportedFile): Promise<void> {
   const partialFile = new File(directory, PARTIAL_FILE_NAME);
   try {
@@ -34,6 +40,7 @@ export function createIosDirectory(directory: Directory): PickedDirectory {
   return {
     name: directory.name,
     listFileNames: async () => listFileNames(directory),
+    getFileSize: async (fileName) => getFileSize(directory, fileName),
     saveFile: (file) => saveFile(directory, file),
   };
 }

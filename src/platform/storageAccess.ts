@@ -1,5 +1,6 @@
 import { FileMode, type Directory, type File } from 'expo-file-system';
 import { StorageAccessFramework } from 'expo-file-system/legacy';
+import { throwIfCancelled } from '../domain/progress';
 import { deleteIfExists, prepareTemporaryFile } from './files';
 
 // Operations on Android's Storage Access Framework that expo-file-system has no single call for.
@@ -20,14 +21,17 @@ export function getDirectoryName({ uri }: Directory): string {
   return uri.startsWith(LOCAL_PROVIDER_PREFIX) ? getLocalDocumentName(uri) : '';
 }
 
-export async function listDocumentNames(directory: Directory): Promise<string[]> {
+/** Document URIs by name. A URI is null when the provider's IDs are opaque. */
+export type DocumentListing = Map<string, string | null>;
+
+export async function listDocuments(directory: Directory): Promise<DocumentListing> {
   if (directory.uri.startsWith(LOCAL_PROVIDER_PREFIX)) {
     // `Directory.list` would block the JS thread for one provider query per child.
     const uris = await StorageAccessFramework.readDirectoryAsync(directory.uri);
-    return uris.map(getLocalDocumentName);
+    return new Map(uris.map((uri) => [getLocalDocumentName(uri), uri]));
   }
   // Only `info` returns display names. It is synchronous and also measures every descendant.
-  return directory.info().files ?? [];
+  return new Map(directory.info().files?.map((name) => [name, null]));
 }
 
 /** No call finds a document by name, except that `move` replaces one and adopts the new URI. */
@@ -42,13 +46,18 @@ export async function deleteDocument(directory: Directory, fileName: string): Pr
 }
 
 /** `File.copy` cannot do this: it deletes an existing `document` and then writes to its URI. */
-export async function copyIntoDocument(source: File, document: File): Promise<void> {
+export async function copyIntoDocument(
+  source: File,
+  document: File,
+  signal?: AbortSignal,
+): Promise<void> {
   const input = source.open(FileMode.ReadOnly);
   try {
     const output = document.open(FileMode.WriteOnly);
     try {
       let chunk = await input.readBytes(COPY_CHUNK_BYTES);
       while (chunk.length > 0) {
+        throwIfCancelled(signal);
         await output.writeBytes(chunk);
         chunk = await input.readBytes(COPY_CHUNK_BYTES);
       }

@@ -7,6 +7,7 @@ import type { Services } from '../services/services';
 export interface HashMatch {
   kind: 'document' | PhotoSide;
   sha256: string;
+  projectId: string;
   projectName: string;
   docTypeName: string;
   versionId: string;
@@ -28,8 +29,8 @@ export const FIND_HASH_MATCHES_SQL = `
     UNION SELECT 'after', after_sha256, version_id FROM photo_pairs
       WHERE after_sha256 >= ?1 AND after_sha256 < ?2
   )
-  SELECT kind, matches.sha256, projects.name AS projectName, doc_types.name AS docTypeName,
-    version_id AS versionId, version_no AS versionNo, state,
+  SELECT kind, matches.sha256, projects.id AS projectId, projects.name AS projectName,
+    doc_types.name AS docTypeName, version_id AS versionId, version_no AS versionNo, state,
     (SELECT max(version_no) FROM versions WHERE doc_type_id = doc_types.id) AS latestVersionNo,
     (SELECT json_object('id', id, 'versionNo', version_no, 'confirmedAt', confirmed_at)
      FROM versions WHERE doc_type_id = doc_types.id AND state = 'confirmed') AS confirmedVersionJson

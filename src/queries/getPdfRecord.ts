@@ -1,6 +1,6 @@
 import { readProjectRows } from '../database/projectRows';
 import { parseSnapshotPayload } from '../domain/snapshot';
-import { forEachInTimeSlices } from '../pdf/forEachInTimeSlices';
+import { forEachInTimeSlices } from '../domain/timeSlices';
 import { createPdfRecord, type ParsedSnapshot, type PdfRecord } from '../pdf/pdfRecord';
 import type { Services } from '../services/services';
 import { isFileStored } from '../storage/fileStore';

@@ -37,11 +37,13 @@ export interface PickedDirectory {
   readonly name: string;
   /** Lists complete files; the remains of an interrupted `saveFile` are omitted. */
   listFileNames(): Promise<string[]>;
+  /** The size of a file in the latest listing, or null when the provider does not reveal it. */
+  getFileSize(fileName: string): Promise<number | null>;
   /**
    * Copies `file` into the directory as `file.fileName`. It rejects when a complete file has that
-   * name, and leaves no partial file when it fails.
+   * name, and leaves no partial file when it fails. Only Android can cancel a running copy.
    */
-  saveFile(file: ExportedFile): Promise<void>;
+  saveFile(file: ExportedFile, signal?: AbortSignal): Promise<void>;
 }
 
 export interface DirectoryPicker {

@@ -1,5 +1,6 @@
 import { AppError } from '../domain/errors';
 import type { StagedFile, StoredFile } from '../domain/storedFile';
+import { forEachInTimeSlices } from '../domain/timeSlices';
 import type { FileSystem } from '../services/fileSystem';
 
 const STORE_DIRECTORY = 'store';
@@ -21,12 +22,20 @@ export async function requireStoredFile(fileSystem: FileSystem, file: StoredFile
   }
 }
 
-/** Reads the whole file, so it also detects corruption that preserved the size. */
+/**
+ * Reads the whole file, so it also detects corruption that preserved the size. A file that fails to
+ * read twice is not intact; rejecting would block the project's backup and the file's own repair.
+ */
 export async function isFileIntact(fileSystem: FileSystem, file: StoredFile): Promise<boolean> {
-  return (
-    (await isFileStored(fileSystem, file)) &&
-    (await fileSystem.hashFile(getStoredFileUri(fileSystem, file.sha256))) === file.sha256
-  );
+  if (!(await isFileStored(fileSystem, file))) {
+    return false;
+  }
+  const uri = getStoredFileUri(fileSystem, file.sha256);
+  const sha256 = await fileSystem
+    .hashFile(uri)
+    .catch(() => fileSystem.hashFile(uri))
+    .catch(() => null);
+  return sha256 === file.sha256;
 }
 
 export async function findMissingHashes(
@@ -34,11 +43,11 @@ export async function findMissingHashes(
   files: readonly StoredFile[],
 ): Promise<Set<string>> {
   const missingHashes = new Set<string>();
-  for (const file of files) {
+  await forEachInTimeSlices(files, async (file) => {
     if (!(await isFileStored(fileSystem, file))) {
       missingHashes.add(file.sha256);
     }
-  }
+  });
   return missingHashes;
 }
 

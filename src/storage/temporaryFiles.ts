@@ -15,14 +15,15 @@ export async function createStagingUri(
 }
 
 /**
- * Returns an unused file URI that ends in `fileName`, which must come from `createSafeFileName`.
+ * Returns a file URI that ends in `fileName`, which must come from `createSafeFileName`.
  * Another app may read the file after its share sheet closes, so it stays until the next startup.
+ * A `directoryName` derived from the content makes a repeated export replace the earlier copy.
  */
 export async function createExportUri(
   { fileSystem, generateId }: Services,
   fileName: string,
+  directoryName: string = generateId(),
 ): Promise<string> {
-  const directoryName = generateId();
   await fileSystem.createDirectory(fileSystem.getCacheUri(EXPORT_DIRECTORY, directoryName));
   return fileSystem.getCacheUri(EXPORT_DIRECTORY, directoryName, fileName);
 }

@@ -33,7 +33,7 @@ it('duplicates it as an open project with the same types and no versions', async
   ]);
   await pressButton('Back');
   expect(listControlNames('button', /^Maple/).sort()).toEqual([
-    'Maple Street House, Closed, Drawings Confirmed, Certificate None, Updated today, 09:41',
-    'Maple Street House, Open, Drawings None, Certificate None, Updated today, 09:41',
+    'Maple Street House, Closed, Drawings Confirmed, Certificate None, Updated today, 09:41, Record ID 3B35-00C0',
+    'Maple Street House, Open, Drawings None, Certificate None, Updated today, 09:41, Record ID D527-A48C',
   ]);
 });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { readProjectRows } from '../../src/database/projectRows';
+import { createArchiveBytes, readRows, restoreArchiveBytes } from '../support/archiveSupport';
 import {
   expectConsistentStore,
   expectRejectionWithoutChange,
@@ -85,6 +86,14 @@ async function readImmutableRecords(context: TestContext) {
   return records;
 }
 
+async function expectProjectsToRoundTrip(context: TestContext) {
+  const target = await createTestContext({ idSeed: 'target' });
+  for (const projectId of await selectValues(context, 'SELECT id FROM projects')) {
+    await restoreArchiveBytes(target, await createArchiveBytes(context, projectId));
+    expect(await readRows(target, projectId)).toEqual(await readRows(context, projectId));
+  }
+}
+
 it('random command sequences agree with the model', async () => {
   const outcomes = new Set<string>();
   const property = fc.asyncProperty(
@@ -119,6 +128,7 @@ it('random command sequences agree with the model', async () => {
         await expectFilesToMatchModel(context, model);
         expect(await readImmutableRecords(context)).toMatchObject(immutableRecords);
       }
+      await expectProjectsToRoundTrip(context);
     },
   );
 

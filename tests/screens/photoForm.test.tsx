@@ -68,12 +68,17 @@ it('links a complete pair to the version', async () => {
   expect(listImageContents()).toEqual(['gap', 'sealed']);
 });
 
-it('saves a before photo alone, which the project card counts', async () => {
+it('saves a before photo alone', async () => {
   await pickPhoto(context, 'Before photo, Camera');
 
   await pressButton('Save before photo');
   expect(screen.getByText('Waiting for the after photo')).toBeOnTheScreen();
-  await pressButton('Back', 'Back', 'Back');
+});
+
+it('counts a pair without an after photo on the project card', async () => {
+  await pickPhoto(context, 'Before photo, Camera');
+
+  await pressButton('Save before photo', 'Back', 'Back', 'Back');
 
   expect(getButton(/^Maple Street House,.*, 1 after photo to add$/)).toBeOnTheScreen();
 });

@@ -59,9 +59,13 @@ it('is offered on the empty project list', async () => {
   expect(getHeading('Bring projects onto this phone')).toBeOnTheScreen();
 });
 
-it('shows what an archive holds, and changes nothing if the user leaves', async () => {
+it('shows what an archive holds', async () => {
   await chooseBackups(target, archive);
   expect(screen.getByText('3 types · 4 versions · 3 photo pairs')).toBeOnTheScreen();
+});
+
+it('changes nothing when the user leaves before restoring', async () => {
+  await chooseBackups(target, archive);
 
   await pressButton('Back');
 

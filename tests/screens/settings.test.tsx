@@ -28,18 +28,26 @@ describe('settings', () => {
     await pressButton('Settings');
   });
 
-  it('changes the language at once and after a restart', async () => {
+  it('changes the language at once', async () => {
     await pressControl('radio', '日本語');
     expect(getHeading('設定')).toBeOnTheScreen();
+  });
+
+  it('keeps the language after a restart', async () => {
+    await pressControl('radio', '日本語');
 
     await restartApp(context);
 
     expect(getHeading('案件')).toBeOnTheScreen();
   });
 
-  it('changes the appearance at once and after a restart', async () => {
+  it('changes the appearance at once', async () => {
     await pressControl('radio', 'Dark');
     expect(getHeading('Settings')).toHaveStyle({ color: '#E9EDF6' });
+  });
+
+  it('keeps the appearance after a restart', async () => {
+    await pressControl('radio', 'Dark');
 
     await restartApp(context);
 

@@ -15,7 +15,7 @@ const CHUNK_BYTES = 256 * 1024;
 /** Deflate expands by at most 1032 times, so one slice yields at most about 4 MB. */
 const INFLATE_SLICE_BYTES = 4096;
 
-/** Twice the largest stored block, which is the most input that valid deflate data holds back. */
+/** Twice the largest stored block, which is the most input that valid deflate data buffers. */
 const MAX_BYTES_WITHOUT_OUTPUT = 128 * 1024;
 
 export type ByteSink = (bytes: Uint8Array) => Promise<void>;

@@ -6,8 +6,8 @@ import {
   type ZipWriterConstructorOptions,
 } from '@zip.js/zip.js';
 import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
+import { closeAfter } from '../../services/closeAfter';
 import type { FileReadHandle, FileSystem } from '../../services/fileSystem';
-import { closeAfter } from '../closeAfter';
 import { sumFileSizes } from '../fileSizes';
 import { createByteCounter } from '../progress';
 import { RangeReader } from './RangeReader';
@@ -45,7 +45,7 @@ function createWriterOptions(date: string): ZipWriterConstructorOptions {
 }
 
 /**
- * Takes the place of the buffer in which zip.js holds an entry while it computes the CRC-32. The data
+ * Replaces the buffer in which zip.js holds an entry while it computes the CRC-32. The data
  * of an uncompressed entry equals its immutable source, so it is discarded and read again.
  */
 function createRereadingStream(

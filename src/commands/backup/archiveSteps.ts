@@ -11,11 +11,14 @@ import { listReferencedFiles } from '../../domain/projectRows';
 import type { Language } from '../../domain/settings';
 import type { Services } from '../../services/services';
 import { getStoredFileUri, isFileIntact } from '../../storage/fileStore';
+import { hashBytes } from '../../storage/hashBytes';
 import { requireFreeSpace } from '../../storage/storageErrors';
-import { hashBytes } from './hashBytes';
 
 /** The share of the progress that the native hashing takes. The CRC-32 pass takes the rest. */
 const VERIFICATION_SHARE = 0.05;
+
+/** The tag files and ZIP headers of any archive exceed this. */
+const MIN_METADATA_BYTES = 2048;
 
 export interface ArchivePlan extends ProjectArchive {
   contentDigest: string;
@@ -62,6 +65,12 @@ export async function excludeMissingFiles(
   }
   const archive = { ...completePlan, missingHashes };
   return { ...archive, contentDigest: await computeContentDigest(services, archive) };
+}
+
+/** A lower bound for the size of the plan's archive, in either language. */
+export function getMinArchiveBytes({ rows, missingHashes }: ArchivePlan): number {
+  const files = listReferencedFiles(rows).filter((file) => !missingHashes.has(file.sha256));
+  return sumFileSizes(files) + MIN_METADATA_BYTES;
 }
 
 /** Writes the ZIP to `outputUri` and returns its size. After a failure, the caller deletes it. */

@@ -35,6 +35,7 @@ it('records the time of the backup', async () => {
   expect(await findBackupStatus(source.fakes.database, projectId)).toEqual({
     savedAt: '2027-02-01T08:00:00+09:00',
     hasChanged: false,
+    missingFileCount: 0,
   });
 });
 
@@ -82,8 +83,9 @@ describe('an unchanged project', () => {
     const { source } = await createArchiveScenario();
     const { projectId } = await seedProject(source, { name: 'グリーンビル' });
     const [{ fileName }] = await runBackup(source, [projectId]);
-    source.fakes.directoryPicker.savedFiles.clear();
-    source.fakes.directoryPicker.savedFiles.set(fileName.normalize('NFD'), new Uint8Array());
+    const { savedFiles } = source.fakes.directoryPicker;
+    savedFiles.set(fileName.normalize('NFD'), savedFiles.get(fileName));
+    savedFiles.delete(fileName);
     expect(await runBackup(source, [projectId])).toMatchObject([{ status: 'unchanged' }]);
   });
 

@@ -1,4 +1,4 @@
-import { createArchiveName, findArchiveName } from '../../archive/archiveName';
+import { createArchiveName, listArchiveNames } from '../../archive/archiveName';
 import { scaleProgress, throttleProgress } from '../../archive/progress';
 import { upsertProjectBackup } from '../../database/projectBackups';
 import { getProject } from '../../database/projects';
@@ -7,15 +7,16 @@ import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
 import type { Language } from '../../domain/settings';
 import type { PickedDirectory } from '../../services/pickers';
 import type { Services } from '../../services/services';
+import { runWithTemporaryFile } from '../../storage/runWithTemporaryFile';
 import { translateStorageErrors } from '../../storage/storageErrors';
 import { executeWrite } from '../support/executeWrite';
 import {
   excludeMissingFiles,
+  getMinArchiveBytes,
   planCompleteArchive,
   writeArchive,
   type ArchivePlan,
 } from './archiveSteps';
-import { runWithTemporaryFile } from './runWithTemporaryFile';
 
 /** The share of one project's progress that precedes the copy into the directory. */
 const WRITING_SHARE = 0.95;
@@ -47,26 +48,47 @@ function cacheFileNames(directory: PickedDirectory): PickedDirectory {
   return {
     name: directory.name,
     listFileNames: async () => (fileNames ??= await directory.listFileNames()),
-    saveFile: (file) => directory.saveFile(file),
+    getFileSize: (fileName) => directory.getFileSize(fileName),
+    saveFile: (file, signal) => directory.saveFile(file, signal),
   };
 }
 
-function findSavedArchive(fileNames: readonly string[], plan: ArchivePlan): SavedArchive | null {
-  const fileName = findArchiveName(fileNames, plan.rows.project, plan.contentDigest);
-  return fileName === null
-    ? null
-    : { status: 'unchanged', fileName, missingFileCount: plan.missingHashes.size };
+/** Finds a file that has the plan's name and is not visibly truncated. */
+async function findSavedArchive(
+  directory: PickedDirectory,
+  plan: ArchivePlan,
+): Promise<SavedArchive | null> {
+  const fileNames = await directory.listFileNames();
+  for (const fileName of listArchiveNames(fileNames, plan.rows.project, plan.contentDigest)) {
+    const fileSize = await directory.getFileSize(fileName);
+    if (fileSize === null || fileSize >= getMinArchiveBytes(plan)) {
+      return { status: 'unchanged', fileName, missingFileCount: plan.missingHashes.size };
+    }
+  }
+  return null;
 }
 
-function saveArchive(
+function findUnusedArchiveName(
+  fileNames: readonly string[],
+  { rows, contentDigest }: ArchivePlan,
+): string {
+  let copyNo = 1;
+  while (fileNames.includes(createArchiveName(rows.project, contentDigest, copyNo))) {
+    copyNo += 1;
+  }
+  return createArchiveName(rows.project, contentDigest, copyNo);
+}
+
+async function saveArchive(
   services: Services,
   plan: ArchivePlan,
   { directory, ...options }: SaveOptions,
 ): Promise<SavedArchive> {
-  const fileName = createArchiveName(plan.rows.project, plan.contentDigest);
+  const fileName = findUnusedArchiveName(await directory.listFileNames(), plan);
   return runWithTemporaryFile(services, async (uri) => {
     const fileSize = await writeArchive(services, plan, { ...options, outputUri: uri });
-    const saveFile = (): Promise<void> => directory.saveFile({ uri, fileName, fileSize });
+    const saveFile = (): Promise<void> =>
+      directory.saveFile({ uri, fileName, fileSize }, options.signal);
     await translateStorageErrors(services, 'io_failed', saveFile, fileSize);
     return { status: 'saved', fileName, missingFileCount: plan.missingHashes.size };
   });
@@ -77,14 +99,13 @@ async function ensureArchiveSaved(
   completePlan: ArchivePlan,
   options: SaveOptions,
 ): Promise<SavedArchive> {
-  const fileNames = await options.directory.listFileNames();
   // No new archive could hold more than a complete one, so the stored files need not be read.
-  const completeArchive = findSavedArchive(fileNames, completePlan);
+  const completeArchive = await findSavedArchive(options.directory, completePlan);
   if (completeArchive !== null) {
     return completeArchive;
   }
   const plan = await excludeMissingFiles(services, completePlan, options);
-  return findSavedArchive(fileNames, plan) ?? saveArchive(services, plan, options);
+  return (await findSavedArchive(options.directory, plan)) ?? saveArchive(services, plan, options);
 }
 
 async function backUpProject(

@@ -30,7 +30,7 @@ export function createProjectArchive(
     const completePlan = await planCompleteArchive(services, projectId);
     const plan = await excludeMissingFiles(services, completePlan, progress);
     const fileName = createArchiveName(plan.rows.project, plan.contentDigest);
-    const outputUri = await createExportUri(services, fileName);
+    const outputUri = await createExportUri(services, fileName, plan.contentDigest);
     try {
       const fileSize = await writeArchive(services, plan, { outputUri, language, ...progress });
       const file = { uri: outputUri, fileName, fileSize };

@@ -7,7 +7,7 @@ import {
   pickArchives,
   restoreArchiveBytes,
 } from '../../../tests/support/archiveSupport';
-import { seedConfirmedVersion, seedDraft } from '../../../tests/support/builders';
+import { seedConfirmedVersion, seedDraft, seedPhotoPair } from '../../../tests/support/builders';
 import { readStorageState } from '../../../tests/support/storageState';
 import { confirmVersion } from '../confirmVersion';
 import { closeProject } from '../projects';
@@ -84,6 +84,18 @@ describe('compared with the project on the phone', () => {
     await seedDraft(source, docTypeId);
     const laterArchive = await createArchiveBytes(source, projectId);
     expect(await inspectArchiveBytes(target, laterArchive)).toMatchObject([
+      { status: 'different', isOlderBackup: false },
+    ]);
+  });
+
+  it('an archive with a photo that the phone lacks is not an older backup', async () => {
+    const { source, target, projectId, docTypeId, draftId, archive } =
+      await createArchiveScenario();
+    await restoreArchiveBytes(target, archive);
+    await seedDraft(target, docTypeId);
+    await seedPhotoPair(source, draftId);
+    const divergedArchive = await createArchiveBytes(source, projectId);
+    expect(await inspectArchiveBytes(target, divergedArchive)).toMatchObject([
       { status: 'different', isOlderBackup: false },
     ]);
   });

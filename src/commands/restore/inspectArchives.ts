@@ -6,13 +6,14 @@ import {
   isSupersededBy,
   type Generation,
 } from '../../archive/generation';
-import { groupBy } from '../../archive/groupBy';
 import type { Bag } from '../../archive/readBag';
+import { groupBy } from '../../domain/groupBy';
 import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
 import type { ProjectStatus } from '../../domain/project';
 import type { Timestamp } from '../../domain/timestamp';
 import type { PickedFile } from '../../services/pickers';
 import type { Services } from '../../services/services';
+import { findMissingHashes } from '../../storage/fileStore';
 import { discardPickedFile } from '../../storage/stageFile';
 import { matchProject, type ProjectMatch } from './matchProject';
 import { readPickedArchive } from './readPickedArchive';
@@ -37,6 +38,8 @@ export interface ValidArchiveInspection {
   status: 'new' | 'identical' | 'different';
   /** True for a `different` archive when that other state is a later one of the same history. */
   isOlderBackup: boolean;
+  /** For a `different` archive, the number of its files that the project's other state lacks. */
+  repairableFileCount: number;
   summary: ArchiveSummary;
   pickedFile: PickedFile;
 }
@@ -57,6 +60,10 @@ interface Candidate {
   summary: ArchiveSummary;
   generation: Generation;
   match: ProjectMatch;
+  /** The hashes that the archive records as missing. */
+  missingHashes: ReadonlySet<string>;
+  /** The hashes of the archive's files that this device does not hold. */
+  unstoredHashes: ReadonlySet<string>;
 }
 
 function summarizeBag({ rows, missingHashes, files }: Bag): ArchiveSummary {
@@ -82,6 +89,8 @@ async function readCandidate(
       pickedFile,
       summary: summarizeBag(bag),
       generation: getGeneration(bag.rows),
+      missingHashes: bag.missingHashes,
+      unstoredHashes: await findMissingHashes(services.fileSystem, bag.files),
       match: await services.writeQueue.runExclusive(() => matchProject(services.database, bag)),
     }));
   } catch (error) {
@@ -91,11 +100,23 @@ async function readCandidate(
   }
 }
 
+function countRepairableFiles(
+  { match, unstoredHashes }: Candidate,
+  siblings: readonly Candidate[],
+): number {
+  return [...unstoredHashes].filter((sha256) =>
+    match.status === 'different'
+      ? match.localGeneration.fileHashes.has(sha256)
+      : siblings.some((sibling) => sibling.missingHashes.has(sha256)),
+  ).length;
+}
+
 /** `siblings` are all selected archives of the candidate's project. */
 function classifyCandidate(
-  { pickedFile, summary, generation, match }: Candidate,
+  candidate: Candidate,
   siblings: readonly Candidate[],
 ): ValidArchiveInspection {
+  const { pickedFile, summary, generation, match } = candidate;
   const generations = siblings.map((sibling) => sibling.generation);
   if (match.status === 'different') {
     generations.push(match.localGeneration);
@@ -104,7 +125,16 @@ function classifyCandidate(
   const status = match.status === 'new' && !isNewest ? 'different' : match.status;
   const isOlderBackup =
     status === 'different' && generations.some((other) => isSupersededBy(generation, other));
-  return { fileName: pickedFile.fileName, status, isOlderBackup, summary, pickedFile };
+  const repairableFileCount =
+    status === 'different' ? countRepairableFiles(candidate, siblings) : 0;
+  return {
+    fileName: pickedFile.fileName,
+    status,
+    isOlderBackup,
+    repairableFileCount,
+    summary,
+    pickedFile,
+  };
 }
 
 async function discardPickedFiles(services: Services, files: readonly PickedFile[]): Promise<void> {

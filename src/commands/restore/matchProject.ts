@@ -14,6 +14,7 @@ export type ProjectMatch =
 
 /** A separate copy takes its ID from the content, so that a second restore recognizes it. */
 export function getSeparateProjectId(bag: Bag): string {
+  // Formats 30 digits of the digest as a version 8 (custom) UUID.
   return bag.contentDigest.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 

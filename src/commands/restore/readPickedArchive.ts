@@ -1,11 +1,11 @@
-import { closeAfter } from '../../archive/closeAfter';
 import { readBag, type Bag } from '../../archive/readBag';
 import { listZipEntries } from '../../archive/zip/readZip';
+import { closeAfter } from '../../services/closeAfter';
 import type { FileReadHandle } from '../../services/fileSystem';
 import type { PickedFile } from '../../services/pickers';
 import type { Services } from '../../services/services';
+import { hashBytes } from '../../storage/hashBytes';
 import { translateStorageErrors } from '../../storage/storageErrors';
-import { hashBytes } from '../backup/hashBytes';
 
 /** Confirms `reportedSize`, which a provider may omit or misreport, or searches for the end. */
 async function measureFileSize(handle: FileReadHandle, reportedSize: number): Promise<number> {

@@ -15,11 +15,27 @@ import { seedDraft, seedProject } from '../../../tests/support/builders';
 import { readStorageState } from '../../../tests/support/storageState';
 import { createTestContext, selectRows } from '../../../tests/support/testContext';
 import { getPdfRecord } from '../../queries/getPdfRecord';
+import { listProjects } from '../../queries/listProjects';
 import { closeProject, updateProject } from '../projects';
 import { deleteDraft } from '../versions';
 import { restoreArchives } from './restoreArchives';
 
 describe('into an empty app', () => {
+  it('lists the most recently updated project first, whatever the order of the archives', async () => {
+    const source = await createTestContext();
+    const target = await createTestContext({ idSeed: 'target' });
+    const archives = [];
+    for (const year of ['2027', '2020', '2024']) {
+      source.fakes.clock.timestamp = `${year}-01-01T00:00:00+09:00`;
+      const { projectId } = await seedProject(source, { name: year });
+      archives.push(await createArchiveBytes(source, projectId));
+    }
+    const inspections = await inspectArchiveBytes(target, ...archives);
+    await restoreArchives(target.services, { inspections });
+    const projects = await listProjects(target.services);
+    expect(projects.map(({ name }) => name)).toEqual(['2027', '2024', '2020']);
+  });
+
   it.each(['open', 'closed'])('gives identical rows and files for status %s', async (status) => {
     const { source, target, projectId } = await createArchiveScenario();
     if (status === 'closed') {

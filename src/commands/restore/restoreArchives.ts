@@ -7,6 +7,7 @@ import { discardPickedFile } from '../../storage/stageFile';
 import type { ValidArchiveInspection } from './inspectArchives';
 import { readPickedArchive } from './readPickedArchive';
 import { restoreBag, type RestoredProject } from './restoreBag';
+import { restoreMissingFiles } from './restoreMissingFiles';
 
 /** The share of one archive's progress that precedes its transaction. */
 const EXTRACTION_SHARE = 0.95;
@@ -25,8 +26,10 @@ export type RestoreResult = { fileName: string; projectName: string } & (
     }
 );
 
-interface RestoreOptions extends ProgressOptions {
+export interface RestoreSelection {
   inspections: readonly ValidArchiveInspection[];
+  /** Further archives, from which only the files that their project lacks are taken. */
+  repairSources?: readonly ValidArchiveInspection[];
 }
 
 function getProgressWeight({ summary }: ValidArchiveInspection): number {
@@ -36,12 +39,13 @@ function getProgressWeight({ summary }: ValidArchiveInspection): number {
 async function restoreArchive(
   services: Services,
   { fileName, pickedFile, summary: { projectName } }: ValidArchiveInspection,
+  applyBag: typeof restoreBag,
   progress: ProgressOptions,
 ): Promise<RestoreResult> {
   try {
     throwIfCancelled(progress.signal);
     const restoredProject = await readPickedArchive(services, pickedFile, (bag) =>
-      restoreBag(services, bag, scaleProgress(progress, 0, EXTRACTION_SHARE)),
+      applyBag(services, bag, scaleProgress(progress, 0, EXTRACTION_SHARE)),
     );
     progress.onProgress?.(1);
     return { fileName, projectName, ...restoredProject };
@@ -55,28 +59,38 @@ async function restoreArchive(
 }
 
 /**
+ * The newest generation of a project goes before the others, so that it keeps the record ID. Otherwise
+ * older projects go first, because the project list shows the most recently written at the top.
+ */
+function compareRestoreOrder(left: ValidArchiveInspection, right: ValidArchiveInspection): number {
+  return (
+    Number(left.status === 'different') - Number(right.status === 'different') ||
+    Date.parse(left.summary.updatedAt) - Date.parse(right.summary.updatedAt)
+  );
+}
+
+/**
  * Restores each archive atomically and overwrites nothing: an archive whose project exists in
  * another state becomes a separate project. It never rejects, and returns the results in the order
- * of `inspections`. It deletes the picker's copy of each archive, so a retry needs a new pick.
+ * of its arguments. It deletes the picker's copy of each archive, so a retry needs a new pick.
  */
 export async function restoreArchives(
   services: Services,
-  { inspections, ...options }: RestoreOptions,
+  { inspections, repairSources = [], ...options }: RestoreSelection & ProgressOptions,
 ): Promise<RestoreResult[]> {
+  const orderedInspections = [...[...inspections].sort(compareRestoreOrder), ...repairSources];
   const totalProgress = throttleProgress(options);
-  const totalWeight = inspections.map(getProgressWeight).reduce((sum, weight) => sum + weight, 0);
-  // The newest generation of a project goes first, so that it is the one that keeps the record ID.
-  const queue = [
-    ...inspections.filter(({ status }) => status !== 'different'),
-    ...inspections.filter(({ status }) => status === 'different'),
-  ];
+  const totalWeight = orderedInspections
+    .map(getProgressWeight)
+    .reduce((sum, weight) => sum + weight, 0);
   const results = new Map<ValidArchiveInspection, RestoreResult>();
-  let start = 0;
-  for (const inspection of queue) {
-    const end = start + getProgressWeight(inspection) / totalWeight;
-    const progress = scaleProgress(totalProgress, start, end);
-    results.set(inspection, await restoreArchive(services, inspection, progress));
-    start = end;
+  let startFraction = 0;
+  for (const inspection of orderedInspections) {
+    const endFraction = startFraction + getProgressWeight(inspection) / totalWeight;
+    const progress = scaleProgress(totalProgress, startFraction, endFraction);
+    const applyBag = repairSources.includes(inspection) ? restoreMissingFiles : restoreBag;
+    results.set(inspection, await restoreArchive(services, inspection, applyBag, progress));
+    startFraction = endFraction;
   }
-  return inspections.flatMap((inspection) => results.get(inspection) ?? []);
+  return [...inspections, ...repairSources].flatMap((inspection) => results.get(inspection) ?? []);
 }

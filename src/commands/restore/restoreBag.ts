@@ -1,5 +1,3 @@
-import { ArchiveEntryError } from '../../archive/archiveErrors';
-import { closeAfter } from '../../archive/closeAfter';
 import { getMaxFileSize, sumFileSizes } from '../../archive/fileSizes';
 import { createByteCounter } from '../../archive/progress';
 import type { ArchivedFile, Bag } from '../../archive/readBag';
@@ -9,15 +7,14 @@ import { findProject } from '../../database/projects';
 import { registerStoredFiles } from '../../database/storedFiles';
 import { throwIfCancelled, type ProgressOptions } from '../../domain/progress';
 import { listReferencedFiles } from '../../domain/projectRows';
-import type { StagedFile } from '../../domain/storedFile';
 import { forEachInTimeSlices } from '../../domain/timeSlices';
 import type { SqlExecutor } from '../../services/database';
 import type { Services } from '../../services/services';
 import { isFileIntact, isFileStored } from '../../storage/fileStore';
-import { requireFreeSpace, translateStorageErrors } from '../../storage/storageErrors';
-import { createStagingUri, discardTemporaryFile } from '../../storage/temporaryFiles';
-import { runWithTemporaryFile } from '../backup/runWithTemporaryFile';
+import { runWithTemporaryFile } from '../../storage/runWithTemporaryFile';
+import { requireFreeSpace } from '../../storage/storageErrors';
 import { executeWrite } from '../support/executeWrite';
+import { extractAndVerify, runWithExtractedFiles } from './extractFiles';
 import { getSeparateProjectId, matchProject } from './matchProject';
 
 export interface RestoredProject {
@@ -48,25 +45,6 @@ async function findIntactHashes(
     signal,
   );
   return intactHashes;
-}
-
-async function extractAndVerify(
-  { fileSystem }: Services,
-  file: ArchivedFile,
-  uri: string,
-  countBytes: (byteCount: number) => void,
-): Promise<void> {
-  await closeAfter(fileSystem.openForWriting(uri), (handle) =>
-    file.extract(async (bytes) => {
-      await handle.writeBytes(bytes);
-      countBytes(bytes.length);
-    }),
-  );
-  const sha256 = await fileSystem.hashFile(uri);
-  if (sha256 !== file.sha256) {
-    const message = `sha256 is ${sha256}, expected ${file.sha256}`;
-    throw new ArchiveEntryError('archive_hash_mismatch', file.path, message);
-  }
 }
 
 /** A deletion may have removed a file that was stored when the restore began. */
@@ -123,36 +101,27 @@ export async function restoreBag(
     );
   }
 
-  const stagedFiles: StagedFile[] = [];
-  let insertion: Insertion = { status: 'restored', projectId: bag.rows.project.id };
-  try {
-    await translateStorageErrors(services, 'io_failed', async () => {
-      for (const file of absentFiles) {
-        const stagedUri = await createStagingUri(services);
-        stagedFiles.push({ sha256: file.sha256, fileSize: file.fileSize, stagedUri });
-        await extractAndVerify(services, file, stagedUri, countBytes);
-      }
-    });
-    throwIfCancelled(progress.signal);
-    await executeWrite(
-      services,
-      async (transaction) => {
-        await requireStillStored(services, presentFiles);
-        // A row can reference only a registered hash, also when its file is missing.
-        await registerStoredFiles(transaction, [...bag.missingHashes]);
-        insertion = await insertUnlessPresent(services, transaction, bag);
-      },
-      { stagedFiles },
-    );
-  } catch (error) {
-    for (const { stagedUri } of stagedFiles) {
-      await discardTemporaryFile(services, stagedUri);
-    }
-    throw error;
-  }
+  const insertion = await runWithExtractedFiles(
+    services,
+    absentFiles,
+    countBytes,
+    (stagedFiles) => {
+      throwIfCancelled(progress.signal);
+      return executeWrite(
+        services,
+        async (transaction) => {
+          await requireStillStored(services, presentFiles);
+          // A row can reference only a registered hash, also when its file is missing.
+          await registerStoredFiles(transaction, [...bag.missingHashes]);
+          return insertUnlessPresent(services, transaction, bag);
+        },
+        { stagedFiles },
+      );
+    },
+  );
   return {
     ...insertion,
-    repairedFileCount: insertion.status === 'already_present' ? stagedFiles.length : 0,
+    repairedFileCount: insertion.status === 'already_present' ? absentFiles.length : 0,
     missingFileCount: [...bag.missingHashes].filter((sha256) => !intactHashes.has(sha256)).length,
   };
 }

@@ -5,7 +5,7 @@ import type { Services } from '../../services/services';
 import { attemptCleanup, translateStorageErrors } from '../../storage/storageErrors';
 import { discardTemporaryFile } from '../../storage/temporaryFiles';
 import { deleteUnreferencedFiles } from './deleteUnreferencedFiles';
-import { storeStagedFiles, unstoreStagedFiles } from './storeStagedFiles';
+import { storeStagedFiles, rollBackStagedFiles } from './storeStagedFiles';
 
 interface WriteOptions {
   /** Files that the written rows reference and that the store may not hold yet. */
@@ -21,23 +21,24 @@ interface WriteOptions {
  * then commit `writeRows`. A crash between the steps leaves only registered, unreferenced files,
  * which the next startup deletes.
  */
-export function executeWrite(
+export function executeWrite<Result>(
   services: Services,
-  writeRows: (transaction: SqlExecutor) => Promise<void>,
+  writeRows: (transaction: SqlExecutor) => Promise<Result>,
   { stagedFiles = [], releasesFiles = false, onCommitted }: WriteOptions = {},
-): Promise<void> {
+): Promise<Result> {
   const hasStagedFiles = stagedFiles.length > 0;
   return services.writeQueue.runExclusive(async () => {
+    let result: Result;
     try {
       if (hasStagedFiles) {
         await storeStagedFiles(services, stagedFiles);
       }
-      await translateStorageErrors(services, 'io_failed', () =>
+      result = await translateStorageErrors(services, 'io_failed', () =>
         runTransaction(services.database, writeRows),
       );
     } catch (error) {
       if (hasStagedFiles) {
-        await attemptCleanup(services, () => unstoreStagedFiles(services, stagedFiles));
+        await attemptCleanup(services, () => rollBackStagedFiles(services, stagedFiles));
       }
       throw error;
     }
@@ -50,5 +51,6 @@ export function executeWrite(
     if (releasesFiles) {
       await attemptCleanup(services, () => deleteUnreferencedFiles(services));
     }
+    return result;
   });
 }

@@ -9,7 +9,7 @@ import {
   isFileStored,
   moveIntoStore,
 } from '../../storage/fileStore';
-import { translateStorageErrors } from '../../storage/storageErrors';
+import { attemptCleanup, translateStorageErrors } from '../../storage/storageErrors';
 import { deleteUnreferencedFiles } from './deleteUnreferencedFiles';
 
 /**
@@ -39,8 +39,20 @@ export function storeStagedFiles(services: Services, files: readonly StagedFile[
   });
 }
 
+/** Stores files that existing rows reference, as one item of the write queue. */
+export function storeRepairedFiles(
+  services: Services,
+  files: readonly StagedFile[],
+): Promise<void> {
+  return services.writeQueue.runExclusive(async () => {
+    await storeStagedFiles(services, files);
+    // The last row that referenced a file may have been deleted since it was staged.
+    await attemptCleanup(services, () => deleteUnreferencedFiles(services));
+  });
+}
+
 /** Returns the files of a failed write to their staging URIs, so that the user can retry. */
-export async function unstoreStagedFiles(
+export async function rollBackStagedFiles(
   services: Services,
   files: readonly StagedFile[],
 ): Promise<void> {

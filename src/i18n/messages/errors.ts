@@ -46,6 +46,10 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
       'The file could not be read',
       'If it is in cloud storage, download it to this phone and choose it again.',
     ],
+    file_corrupt: [
+      'The stored file is damaged',
+      'It no longer matches its recorded hash. Choose the same file again, or restore a backup.',
+    ],
     file_missing: [
       'File missing',
       'The record and its hash are intact. Open the version and choose the same file again to repair it.',
@@ -181,6 +185,10 @@ const errorMessages: Catalog<Record<ErrorCode | 'unexpected', ErrorText>> = {
     file_unreadable: [
       'ファイルを読み込めません',
       'クラウド上のファイルは、端末に保存してから選び直してください。',
+    ],
+    file_corrupt: [
+      'ファイルが破損しています',
+      '記録されたハッシュ値と一致しません。同じファイルを選び直すか、バックアップから復元してください。',
     ],
     file_missing: [
       'ファイルが見つかりません',

@@ -51,6 +51,8 @@ export const restoreMessages = defineMessages({
       already_present: 'Already on this phone',
       cancelled: 'Cancelled: not restored',
     },
+    repairableFiles: (count: number) =>
+      `Puts back ${formatEnglishCount(count, 'missing file')}, with or without a separate project.`,
     repairedFiles: (count: number) => `${formatEnglishCount(count, 'missing file')} put back`,
   },
   ja: {
@@ -94,6 +96,7 @@ export const restoreMessages = defineMessages({
       already_present: 'すでにこの端末にあります',
       cancelled: '中止したため未復元',
     },
+    repairableFiles: (count) => `別の案件にしなくても、不足ファイル${count}件を元に戻します。`,
     repairedFiles: (count) => `見つからなかったファイル${count}件を元に戻しました`,
   },
 });

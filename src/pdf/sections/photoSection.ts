@@ -1,5 +1,5 @@
 import { splitHash } from '../../domain/hash';
-import type { Photo, PhotoSide } from '../../domain/photoPair';
+import { PHOTO_SIDES, type Photo, type PhotoSide } from '../../domain/photoPair';
 import type { RecordedPhotoPair } from '../../domain/snapshot';
 import {
   createOutline,
@@ -82,7 +82,7 @@ function createPairElements(
   x: number,
   top: number,
 ): PdfElement[] {
-  return (['before', 'after'] as const).flatMap((side, sideIndex) => {
+  return PHOTO_SIDES.flatMap((side, sideIndex) => {
     const photoBox = { x, y: top + sideIndex * PHOTO_PITCH, ...PHOTO_SIZE };
     return [
       ...createImageElements(context, photoPair[side], photoBox),

@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { hasErrorCode } from '../../domain/errors';
-import { ErrorDialog } from '../overlays/ErrorDialog';
+import { ErrorDialog, type ErrorActions } from '../overlays/ErrorDialog';
 import { useOverlay } from '../overlays/OverlayProvider';
 
 export interface CommandOptions {
   /** Set when the component renders `error` itself. Otherwise a failure opens the error dialog. */
   hasInlineError?: boolean;
+  /** For an error code, the action that the error dialog offers. */
+  errorActions?: ErrorActions;
 }
 
 export interface Command<Input> {
@@ -20,7 +22,7 @@ export interface Command<Input> {
 /** Runs an asynchronous user action. The query client logs failures and reloads screens after it. */
 export function useCommand<Input = void>(
   executeCommand: (input: Input) => Promise<void>,
-  { hasInlineError = false }: CommandOptions = {},
+  { hasInlineError = false, errorActions }: CommandOptions = {},
 ): Command<Input> {
   const { showOverlay } = useOverlay();
   // A ref, because a second tap can arrive before React renders the pending state.
@@ -35,7 +37,7 @@ export function useCommand<Input = void>(
     },
     onError: (error) => {
       if (!hasInlineError && !hasErrorCode(error, 'cancelled')) {
-        showOverlay(<ErrorDialog error={error} />);
+        showOverlay(<ErrorDialog error={error} actions={errorActions} />);
       }
     },
   });

@@ -27,7 +27,7 @@ export function useLongCommand<Input = void>(
         {
           signal: abortControllerRef.current.signal,
           // Whole percentages bound the number of renders.
-          onProgress: (fraction) => setProgressPercent(Math.floor(fraction * 100)),
+          onProgress: (fraction) => setProgressPercent(Math.round(fraction * 100)),
         },
         input,
       );

@@ -59,7 +59,7 @@ export async function confirmLatestVersion(page: Page) {
 }
 
 /** Starts and ends at a version. */
-export async function addPhotoPair(page: Page, before: TestFile, after: TestFile) {
+async function addPhotoPair(page: Page, before: TestFile, after: TestFile) {
   const { form, photoLabel } = photos;
   await pressButtons(page, photos.addPair);
   await chooseFile(page, `${photoLabel.before}, ${form.source.library}`, before);

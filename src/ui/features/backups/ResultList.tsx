@@ -36,7 +36,7 @@ function getOverallOutcome(rows: readonly ResultRow[]): OverallOutcome {
   return rows.some((row) => row.outcome === 'cancelled') ? 'cancelled' : 'done';
 }
 
-function needsAttention(row: ResultRow): boolean {
+function hasFailureOrWarning(row: ResultRow): boolean {
   return row.outcome === 'failed' || row.hasWarning === true;
 }
 
@@ -48,7 +48,7 @@ function ResultRowView({ row }: { row: ResultRow }): ReactNode {
     iconColor: color,
     title: row.title,
     detail: row.detailLines.filter(Boolean).join('\n'),
-    detailColor: needsAttention(row) ? color : undefined,
+    detailColor: hasFailureOrWarning(row) ? color : undefined,
   };
   return row.onPress ? <ActionRow {...props} onPress={row.onPress} /> : <InfoRow {...props} />;
 }
@@ -59,12 +59,15 @@ interface ResultListProps {
   summary: string;
 }
 
-/** The outcome of a backup or restore, with the projects that need attention first. */
+/** The outcome of a backup or restore, with failures and warnings first. */
 export function ResultList({ rows, titles, summary }: ResultListProps): ReactNode {
   const outcome = getOverallOutcome(rows);
   return (
     <VirtualList
-      items={[...rows.filter(needsAttention), ...rows.filter((row) => !needsAttention(row))]}
+      items={[
+        ...rows.filter(hasFailureOrWarning),
+        ...rows.filter((row) => !hasFailureOrWarning(row)),
+      ]}
       getItemKey={(_row, index) => String(index)}
       itemGap={0}
       header={

@@ -18,8 +18,15 @@ export function useBackupStatusFormatter(): BackupStatusFormatter {
       return { detail: messages.neverSaved, detailColor: 'warningText' };
     }
     const savedAt = formatDateTime(status.savedAt);
-    return status.hasChanged
-      ? { detail: messages.savedAndChanged(savedAt), detailColor: 'warningText' }
-      : { detail: messages.savedAndUnchanged(savedAt), detailColor: 'secondaryText' };
+    const detail = status.hasChanged
+      ? messages.savedAndChanged(savedAt)
+      : messages.savedAndUnchanged(savedAt);
+    if (status.missingFileCount > 0) {
+      return {
+        detail: `${detail}\n${messages.missingFiles(status.missingFileCount)}`,
+        detailColor: 'warningText',
+      };
+    }
+    return { detail, detailColor: status.hasChanged ? 'warningText' : 'secondaryText' };
   };
 }

@@ -12,8 +12,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import { RADII } from '../../theme/metrics';
 import { PhotoPlaceholder, PhotoThumbnail } from './PhotoThumbnail';
 
-export const PHOTO_SIDES: PhotoSide[] = ['before', 'after'];
-
 interface PhotoPairContentProps {
   photoPair: Pick<PhotoPair, 'before' | 'after' | 'caption'>;
   viewerTitle: string;

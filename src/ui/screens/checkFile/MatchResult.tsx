@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatRecordId } from '../../../domain/project';
 import { checkFileMessages } from '../../../i18n/messages/checkFile';
 import { photoMessages } from '../../../i18n/messages/photos';
 import { termMessages } from '../../../i18n/messages/terms';
@@ -79,7 +80,7 @@ function MatchCard({ match, hasHeader }: { match: HashMatch; hasHeader: boolean 
         <InfoRow
           icon={getDocTypeIcon(match.docTypeName)}
           title={match.docTypeName}
-          detail={match.projectName}
+          detail={`${match.projectName} · ${formatRecordId(match.projectId)}`}
         />
       )}
       <VersionRow

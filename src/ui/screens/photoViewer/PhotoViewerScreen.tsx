@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { PHOTO_SIDES } from '../../../domain/photoPair';
 import { photoMessages } from '../../../i18n/messages/photos';
 import { termMessages } from '../../../i18n/messages/terms';
 import { BottomBar } from '../../components/BottomBar';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SystemBars } from '../../components/SystemBars';
-import { PHOTO_SIDES } from '../../features/photos/PhotoPairContent';
 import { useMessages } from '../../hooks/useMessages';
 import type { RouteProps } from '../../navigation/routes';
 import { DarkAppearance } from '../../theme/ThemeProvider';

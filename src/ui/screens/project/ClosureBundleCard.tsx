@@ -43,7 +43,7 @@ export function ClosureBundleCard({ closureBundle, snapshots }: ClosureBundleCar
             key={docTypeId}
             icon="lock"
             iconColor="accentText"
-            title={terms.docTypeVersion(docTypeName, snapshot.versionNo)}
+            title={terms.docTypeVersion(snapshot.docTypeName, snapshot.versionNo)}
             detail={snapshot.fileName}
             onPress={() => navigation.navigate('Snapshot', { snapshotId: snapshot.id })}
           />

@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { groupBy } from '../../../domain/groupBy';
 import type { ProjectStatus } from '../../../domain/project';
 import { projectListMessages } from '../../../i18n/messages/projectList';
 import { termMessages } from '../../../i18n/messages/terms';
@@ -37,6 +38,7 @@ export function ProjectBrowser({ projects }: { projects: ProjectSummary[] }): Re
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<StatusFilter>('all');
   const matchingProjects = useMemo(() => searchProjects(projects, query), [projects, query]);
+  const projectsByName = useMemo(() => groupBy(projects, (project) => project.name), [projects]);
   const visibleProjects = filterByStatus(matchingProjects, filter);
   const isEmptiedByFilter = filter !== 'all' && query.trim() === '';
 
@@ -78,7 +80,12 @@ export function ProjectBrowser({ projects }: { projects: ProjectSummary[] }): Re
         <VirtualList
           items={visibleProjects}
           getItemKey={(project) => project.id}
-          renderItem={(project) => <ProjectCard project={project} />}
+          renderItem={(project) => (
+            <ProjectCard
+              project={project}
+              showsRecordId={projectsByName.get(project.name)?.length !== 1}
+            />
+          )}
           scrollResetKey={`${filter} ${query}`}
           bottomClearance={FLOATING_BUTTON_CLEARANCE}
         />

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatRecordId } from '../../../domain/project';
 import { projectListMessages } from '../../../i18n/messages/projectList';
 import { termMessages } from '../../../i18n/messages/terms';
 import type { ProjectSummary } from '../../../queries/listProjects';
@@ -13,11 +14,16 @@ import { useMessages } from '../../hooks/useMessages';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { useAppNavigation } from '../../navigation/routes';
 
+interface ProjectCardProps {
+  project: ProjectSummary;
+  /** Set when another project has the same name. */
+  showsRecordId: boolean;
+}
+
 export const ProjectCard = memo(function ProjectCard({
   project,
-}: {
-  project: ProjectSummary;
-}): ReactNode {
+  showsRecordId,
+}: ProjectCardProps): ReactNode {
   const navigation = useAppNavigation();
   const messages = useMessages(projectListMessages);
   const terms = useMessages(termMessages);
@@ -26,6 +32,7 @@ export const ProjectCard = memo(function ProjectCard({
   const updatedText = messages.updated(useTimeFormatter().formatShortDate(project.updatedAt));
   const awaitsPhotos = project.status === 'open' && project.incompletePairCount > 0;
   const photoReminder = awaitsPhotos && messages.afterPhotosToAdd(project.incompletePairCount);
+  const recordIdText = showsRecordId && `${terms.recordId} ${formatRecordId(project.id)}`;
   const badgeTexts = project.badges.map(({ name, state }) => `${name} ${terms.state[state]}`);
   const status = (
     <Row gap={4} style={!isCompact && styles.status}>
@@ -37,7 +44,15 @@ export const ProjectCard = memo(function ProjectCard({
   );
   return (
     <TouchableCard
-      label={[project.name, statusText, project.site, ...badgeTexts, updatedText, photoReminder]}
+      label={[
+        project.name,
+        statusText,
+        project.site,
+        ...badgeTexts,
+        updatedText,
+        recordIdText,
+        photoReminder,
+      ]}
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     >
       <Column gap={2}>
@@ -47,6 +62,7 @@ export const ProjectCard = memo(function ProjectCard({
           </Text>
           {!isCompact && status}
         </Row>
+        {recordIdText && <Text variant="secondary">{recordIdText}</Text>}
         {project.site !== '' && (
           <Row gap={4}>
             <Icon name="map-marker-outline" size={14} />

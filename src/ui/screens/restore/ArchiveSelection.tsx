@@ -5,6 +5,7 @@ import type {
   InvalidArchiveInspection,
   ValidArchiveInspection,
 } from '../../../commands/restore/inspectArchives';
+import type { RestoreSelection } from '../../../commands/restore/restoreArchives';
 import { formatFileSize } from '../../../i18n/formatters';
 import { backupMessages } from '../../../i18n/messages/backup';
 import { projectListMessages } from '../../../i18n/messages/projectList';
@@ -64,6 +65,11 @@ function ArchiveCard({ inspection, isSelected, onToggle }: ArchiveCardProps): Re
             {missingFiles(summary.missingFileCount)}
           </Text>
         )}
+        {inspection.repairableFileCount > 0 && (
+          <Text variant="label" color="accentText">
+            {messages.repairableFiles(inspection.repairableFileCount)}
+          </Text>
+        )}
       </Column>
       <ChoiceRow
         role="checkbox"
@@ -79,7 +85,7 @@ function ArchiveCard({ inspection, isSelected, onToggle }: ArchiveCardProps): Re
 interface ArchiveSelectionProps {
   inspections: ArchiveInspection[];
   onPickAgain: () => void;
-  onRestore: (selectedInspections: ValidArchiveInspection[]) => void;
+  onRestore: (selection: RestoreSelection) => void;
 }
 
 /** Shows what each archive holds. A separate project is created only when the user selects it. */
@@ -91,15 +97,20 @@ export function ArchiveSelection({
   const messages = useMessages(restoreMessages);
   const invalidInspections = inspections.filter((inspection) => inspection.status === 'invalid');
   const validInspections = inspections.filter((inspection) => inspection.status !== 'invalid');
-  const [selected, setSelected] = useState(
+  const [selectedInspections, setSelectedInspections] = useState(
     validInspections.filter(({ status }) => status !== 'different'),
   );
 
+  const repairSources = validInspections.filter(
+    (inspection) => inspection.repairableFileCount > 0 && !selectedInspections.includes(inspection),
+  );
+  const archiveCount = selectedInspections.length + repairSources.length;
+
   function toggleInspection(inspection: ValidArchiveInspection): void {
-    setSelected(
-      selected.includes(inspection)
-        ? selected.filter((other) => other !== inspection)
-        : [...selected, inspection],
+    setSelectedInspections(
+      selectedInspections.includes(inspection)
+        ? selectedInspections.filter((other) => other !== inspection)
+        : [...selectedInspections, inspection],
     );
   }
 
@@ -114,7 +125,7 @@ export function ArchiveSelection({
           ) : (
             <ArchiveCard
               inspection={inspection}
-              isSelected={selected.includes(inspection)}
+              isSelected={selectedInspections.includes(inspection)}
               onToggle={() => toggleInspection(inspection)}
             />
           )
@@ -128,9 +139,9 @@ export function ArchiveSelection({
         />
         {validInspections.length > 0 && (
           <Button
-            label={messages.restore(selected.length)}
-            isDisabled={selected.length === 0}
-            onPress={() => onRestore(selected)}
+            label={messages.restore(archiveCount)}
+            isDisabled={archiveCount === 0}
+            onPress={() => onRestore({ inspections: selectedInspections, repairSources })}
           />
         )}
       </BottomBar>

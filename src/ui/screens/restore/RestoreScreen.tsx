@@ -3,9 +3,12 @@ import {
   discardInspections,
   inspectArchives,
   type ArchiveInspection,
-  type ValidArchiveInspection,
 } from '../../../commands/restore/inspectArchives';
-import { restoreArchives, type RestoreResult } from '../../../commands/restore/restoreArchives';
+import {
+  restoreArchives,
+  type RestoreResult,
+  type RestoreSelection,
+} from '../../../commands/restore/restoreArchives';
 import { backupMessages } from '../../../i18n/messages/backup';
 import { restoreMessages } from '../../../i18n/messages/restore';
 import type { PickedFile } from '../../../services/pickers';
@@ -43,12 +46,10 @@ function RestoreFlow(): ReactNode {
       inspectCommand.run(pickedFiles);
     }
   });
-  const restoreCommand = useLongCommand(
-    async (progressOptions, selected: ValidArchiveInspection[]) => {
-      setResults(await restoreArchives(services, { inspections: selected, ...progressOptions }));
-      setInspections(null);
-    },
-  );
+  const restoreCommand = useLongCommand(async (progressOptions, selection: RestoreSelection) => {
+    setResults(await restoreArchives(services, { ...selection, ...progressOptions }));
+    setInspections(null);
+  });
   const runningCommand = [inspectCommand, restoreCommand].find((command) => command.isRunning);
   useLeaveGuard(restoreCommand.isRunning, { prompt: backup.stopPrompt });
 

@@ -18,6 +18,7 @@ import { Row } from '../../components/Stack';
 import { StateChip } from '../../components/StateChip';
 import { VirtualList } from '../../components/VirtualList';
 import { useFileSharing } from '../../features/files/useFileSharing';
+import { useRepairFile } from '../../features/files/useRepairFile';
 import { PhotoPairCard } from '../../features/photos/PhotoPairCard';
 import { useOpenProjectGuard } from '../../features/projects/useOpenProjectGuard';
 import { VersionFieldsCard } from '../../features/versions/VersionFieldsCard';
@@ -38,7 +39,10 @@ function VersionContent({ detail }: { detail: VersionDetail }): ReactNode {
   const terms = useMessages(termMessages);
   const isCompact = useIsCompactLayout();
   const requireOpenProject = useOpenProjectGuard(project);
-  const { openCommand, shareCommand } = useFileSharing(() => exportStoredFile(services, version));
+  const repairCommand = useRepairFile(version.sha256);
+  const { openCommand, shareCommand } = useFileSharing(() => exportStoredFile(services, version), {
+    file_corrupt: { label: messages.repair, onPress: () => repairCommand.run('documents') },
+  });
   const stateChip = (
     <Row style={!isCompact && styles.headerChip}>
       <StateChip state={version.state} />

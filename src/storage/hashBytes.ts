@@ -1,5 +1,5 @@
-import { closeAfter } from '../../archive/closeAfter';
-import type { Services } from '../../services/services';
+import { closeAfter } from '../services/closeAfter';
+import type { Services } from '../services/services';
 import { runWithTemporaryFile } from './runWithTemporaryFile';
 
 /** Hashes `bytes` through a temporary file, because `hashFile` runs outside the JS thread. */

@@ -1,6 +1,6 @@
-import type { Services } from '../../services/services';
-import { translateStorageErrors } from '../../storage/storageErrors';
-import { createStagingUri, discardTemporaryFile } from '../../storage/temporaryFiles';
+import type { Services } from '../services/services';
+import { translateStorageErrors } from './storageErrors';
+import { createStagingUri, discardTemporaryFile } from './temporaryFiles';
 
 /** Gives `task` an unused URI, and deletes the file there afterwards. */
 export async function runWithTemporaryFile<Result>(

@@ -1,1 +1,0 @@
-export { forEachInTimeSlices } from '../domain/timeSlices';

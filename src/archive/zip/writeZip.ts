@@ -13,7 +13,10 @@ import { createByteCounter } from '../progress';
 import { RangeReader } from './RangeReader';
 
 /** Without a JIT, the CRC-32 of one chunk takes about one frame. */
-const CHUNK_BYTES = 256 * 1024;
+const CRC_CHUNK_BYTES = 512 * 1024;
+
+/** The second read computes nothing, so its chunks can be larger. */
+const COPY_CHUNK_BYTES = 1024 * 1024;
 
 /** A larger file is read twice instead of being held in memory until its CRC-32 is known. */
 const MAX_BUFFERED_ENTRY_BYTES = 1024 * 1024;
@@ -54,7 +57,7 @@ function createRereadingStream(
 ): TempStream {
   let offset = 0;
   async function enqueueChunk(controller: ReadableStreamDefaultController): Promise<void> {
-    const length = Math.min(CHUNK_BYTES, fileSize - offset);
+    const length = Math.min(COPY_CHUNK_BYTES, fileSize - offset);
     controller.enqueue(await readBytes(offset, length));
     offset += length;
     if (offset === fileSize) {
@@ -109,9 +112,13 @@ export function writeZip(fileSystem: FileSystem, options: ZipOptions): Promise<v
     });
   }
 
-  configure({ chunkSize: CHUNK_BYTES, useWebWorkers: false });
+  configure({ chunkSize: CRC_CHUNK_BYTES, useWebWorkers: false });
   return closeAfter(fileSystem.openForWriting(outputUri), async (output) => {
-    const writable = new WritableStream<Uint8Array>({ write: (chunk) => output.writeBytes(chunk) });
+    // A high-water mark of 2 lets the next read overlap the current write.
+    const writable = new WritableStream<Uint8Array>(
+      { write: (chunk) => output.writeBytes(chunk) },
+      { highWaterMark: 2 },
+    );
     const zipWriter = new ZipWriter(writable, createWriterOptions(date));
     for (const source of sources) {
       await addEntry(zipWriter, source);

@@ -110,8 +110,8 @@ describe('a file that is too large to buffer in memory', () => {
   });
 
   it('fails the archive when its second read fails', async () => {
-    // The CRC-32 pass takes 12 reads of 256 KB.
-    source.fakes.faults.failOperation(/readBytes/, undefined, { skipCount: 23 });
+    // The CRC-32 pass takes 6 reads, and the copy takes 3.
+    source.fakes.faults.failOperation(/readBytes/, undefined, { skipCount: 8 });
     await expect(createArchiveBytes(source, projectId)).rejects.toMatchObject({
       code: 'io_failed',
     });

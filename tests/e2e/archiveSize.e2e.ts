@@ -53,7 +53,7 @@ async function startApps() {
 
 test.afterEach(() => rm(test.info().outputPath(), { recursive: true }));
 
-test('a 99 MB file is archived and restored in chunks of 256 KB', async () => {
+test('a 99 MB file is archived and restored in chunks of at most 1 MB', async () => {
   const { source, target, projectId, docTypeId } = await startApps();
   const content = randomBytes(99 * MEGABYTE);
   const sha256 = createHash('sha256').update(content).digest('hex');
@@ -63,7 +63,7 @@ test('a 99 MB file is archived and restored in chunks of 256 KB', async () => {
   const { file } = await createProjectArchive(source, { projectId, language: 'en' });
   await restoreArchiveFile(target, file.uri);
 
-  expect(readLengths.map((lengths) => Math.max(...lengths))).toEqual([262_144, 262_144]);
+  expect(readLengths.map((lengths) => Math.max(...lengths))).toEqual([1_048_576, 262_144]);
   const storedPath = getStoredFileUri(target.fileSystem, sha256);
   expect(execFileSync('sha256sum', [storedPath], { encoding: 'utf8' }).slice(0, 64)).toBe(sha256);
 });

@@ -1,5 +1,6 @@
 import { createSafeFileName } from '../domain/fileName';
 import { formatRecordId, type Project } from '../domain/project';
+import { getLocalDate } from '../domain/timestamp';
 
 const DIGEST_LENGTH = 12;
 
@@ -8,7 +9,7 @@ const MAX_ARCHIVE_NAME_BYTES = 160;
 
 /** Returns the local date of the project's last change, as `YYYY-MM-DD`. */
 export function getArchiveDate(project: Project): string {
-  return project.updatedAt.slice(0, 'YYYY-MM-DD'.length);
+  return getLocalDate(project.updatedAt);
 }
 
 function createNameSuffix(project: Project, contentDigest: string): string {

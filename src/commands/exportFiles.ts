@@ -6,6 +6,7 @@ import type { Services } from '../services/services';
 import { getStoredFileUri, requireStoredFile } from '../storage/fileStore';
 import { requireFreeSpace, translateStorageErrors } from '../storage/storageErrors';
 import { createExportUri, discardTemporaryFile } from '../storage/temporaryFiles';
+import { pickDirectory } from './pickDirectory';
 
 export interface SavedFile {
   directoryName: string;
@@ -63,7 +64,7 @@ export function saveExportedFile(
   file: ExportedFile,
 ): Promise<SavedFile | null> {
   return translateStorageErrors(services, 'io_failed', async () => {
-    const directory = await services.directoryPicker.pickDirectory();
+    const directory = await pickDirectory(services);
     if (directory === null) {
       return null;
     }

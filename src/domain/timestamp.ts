@@ -33,6 +33,11 @@ export function createTimestamp(epochMilliseconds: number, offsetMinutes: number
   return `${localTime.slice(0, LOCAL_TIME_LENGTH)}${sign}${hours}:${minutes}`;
 }
 
+/** Returns the date at the timestamp's own offset: `2026-12-14`. */
+export function getLocalDate(timestamp: Timestamp): string {
+  return timestamp.slice(0, 'YYYY-MM-DD'.length);
+}
+
 export function getWallClockTime(timestamp: Timestamp): WallClockTime {
   return {
     localTime: timestamp.slice(0, LOCAL_TIME_LENGTH),

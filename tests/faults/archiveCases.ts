@@ -1,9 +1,9 @@
 import { backUpProjects } from '../../src/commands/backup/backUpProjects';
 import { createProjectArchive } from '../../src/commands/backup/createProjectArchive';
+import { pickDirectory } from '../../src/commands/pickDirectory';
 import { closeProject } from '../../src/commands/projects';
 import { inspectArchives } from '../../src/commands/restore/inspectArchives';
 import { restoreArchives } from '../../src/commands/restore/restoreArchives';
-import { translateStorageErrors } from '../../src/storage/storageErrors';
 import { createArchiveBytes, pickArchives } from '../support/archiveSupport';
 import { seedConfirmedVersion, seedPhotoPair, seedProject } from '../support/builders';
 import { createTestContext, type TestContext } from '../support/testContext';
@@ -39,9 +39,7 @@ export const ARCHIVE_CASES: CommandCase[] = [
     async prepareCommand(_fixture, context) {
       const projectIds = [await seedClosedProject(context)];
       return async ({ services }) => {
-        const directory = (await translateStorageErrors(services, 'io_failed', () =>
-          services.directoryPicker.pickDirectory(),
-        ))!;
+        const directory = (await pickDirectory(services))!;
         unwrapResult(await backUpProjects(services, { projectIds, directory, language: 'en' }));
       };
     },

@@ -43,7 +43,7 @@ describe('one project', () => {
 
     expect(listSavedFileNames()).toEqual([expect.stringMatching(/^Maple Street House.*\.zip$/)]);
     expect(
-      getButton('Back up project, Saved 8 Jan 2027, 09:41 · no changes since'),
+      getButton('Back up project, Saved 8 Jan 2027, 09:41 No changes since'),
     ).toBeOnTheScreen();
   });
 
@@ -52,7 +52,7 @@ describe('one project', () => {
 
     await pressButton(/^Drawings,/, 'Confirm latest', 'OK', 'Back');
 
-    expect(getButton('Back up project, Saved 8 Jan 2027, 09:41 · changed since')).toBeOnTheScreen();
+    expect(getButton('Back up project, Saved 8 Jan 2027, 09:41 Changed since')).toBeOnTheScreen();
   });
 
   it('is skipped while it is unchanged', async () => {

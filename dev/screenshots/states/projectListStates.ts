@@ -1,14 +1,26 @@
 import type { AppText } from '../appText';
-import { fillField, pressControl, waitForTextRemoval } from '../steps/controls';
+import { fillField, pressButton, pressControl, waitForTextRemoval } from '../steps/controls';
 import { addEmptyProject, addLongProject } from '../steps/extraProjects';
+import { openProject } from '../steps/sampleNavigation';
 import { failOperation, restartApp, suspendOperation, waitForOperation } from '../steps/standIns';
 import type { AppStates } from './appState';
 
 const LIST_QUERY = /AS incompletePairCount/;
 
 export function defineProjectListStates(text: AppText): AppStates {
-  const { common, input, projectList, sample, terms, getErrorTitle } = text;
+  const { common, input, project, projectList, sample, terms, getErrorTitle } = text;
   return {
+    'project-list-same-names': {
+      steps: [
+        openProject(text, 'house'),
+        pressButton(project.duplicate.action),
+        pressButton(project.duplicate.confirm),
+        waitForTextRemoval(project.duplicate.title),
+        waitForTextRemoval(project.duplicate.done),
+        pressButton(common.back),
+      ],
+      expectedText: `${projectList.all} 7`,
+    },
     'project-list-loading': {
       scenario: 'empty',
       steps: [suspendOperation(LIST_QUERY), restartApp(), waitForOperation(LIST_QUERY)],

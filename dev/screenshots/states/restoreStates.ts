@@ -3,6 +3,7 @@ import type { AppText } from '../appText';
 import { enqueueNewArchives, enqueueSavedArchives } from '../steps/archives';
 import { pressButton, waitForText } from '../steps/controls';
 import {
+  deleteStoredFiles,
   enqueueDocuments,
   failOperation,
   suspendOperation,
@@ -82,6 +83,20 @@ export function defineRestoreStates(text: AppText): AppStates {
         chooseFiles,
       ],
       expectedText: restore.choice.different,
+    },
+    'restore-missing-files': {
+      steps: [
+        backUpProjects,
+        addMainProjectType(docTypes.presets.other),
+        deleteStoredFiles(),
+        enqueueSavedArchives(1),
+        chooseFiles,
+      ],
+      expectedText: restore.repairableFiles(15),
+    },
+    'settings-storage-incomplete-backups': {
+      steps: [deleteStoredFiles(), backUpProjects, pressButton(settings.storageTitle)],
+      expectedText: settings.totalStorage,
     },
     'restore-already-present-done': {
       steps: [

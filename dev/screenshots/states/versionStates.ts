@@ -14,6 +14,16 @@ function removeFileViewer(): Step {
     });
 }
 
+function corruptStoredFiles(): Step {
+  return (page) =>
+    page.evaluate(() => {
+      const { fileSystem } = preview.fakes;
+      for (const uri of fileSystem.listFileUris(fileSystem.getDocumentUri())) {
+        fileSystem.files.set(uri, new Uint8Array(fileSystem.readFile(uri).length));
+      }
+    });
+}
+
 export function defineVersionStates(text: AppText): AppStates {
   const { common, input, sample, terms, versions, getErrorTitle } = text;
   const openDraft = openDrawingsVersion(text, 'house', 4);
@@ -49,6 +59,10 @@ export function defineVersionStates(text: AppText): AppStates {
         pressButton(versions.repair),
       ],
       expectedText: getErrorTitle('file_hash_mismatch'),
+    },
+    'version-file-corrupt': {
+      steps: [corruptStoredFiles(), openDraft, pressButton(versions.openFile)],
+      expectedText: getErrorTitle('file_corrupt'),
     },
     'version-no-viewer': {
       steps: [openConfirmed, removeFileViewer(), pressButton(versions.openFile)],

@@ -17,8 +17,8 @@ export const backupMessages = defineMessages({
     allTitle: 'Back up all projects',
     backUp: 'Back up',
     neverSaved: 'Not backed up yet',
-    savedAndUnchanged: (date: string) => `Saved ${date} · no changes since`,
-    savedAndChanged: (date: string) => `Saved ${date} · changed since`,
+    savedAndUnchanged: (date: string) => `Saved ${date}\nNo changes since`,
+    savedAndChanged: (date: string) => `Saved ${date}\nChanged since`,
     projectCount: (count: number) => formatEnglishCount(count, 'project'),
     introTitle: 'Your own complete copy',
     introBody:
@@ -62,8 +62,8 @@ export const backupMessages = defineMessages({
     allTitle: '全案件をバックアップ',
     backUp: 'バックアップ',
     neverSaved: 'バックアップなし',
-    savedAndUnchanged: (date) => `${date} 保存 · 以後変更なし`,
-    savedAndChanged: (date) => `${date} 保存 · 以後変更あり`,
+    savedAndUnchanged: (date) => `${date} 保存\n以後変更なし`,
+    savedAndChanged: (date) => `${date} 保存\n以後変更あり`,
     projectCount: (count) => `${count}件の案件`,
     introTitle: '手元に残す完全な控え',
     introBody:

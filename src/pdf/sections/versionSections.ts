@@ -1,4 +1,4 @@
-import type { Timestamp } from '../../domain/timestamp';
+import { getLocalDate, type Timestamp } from '../../domain/timestamp';
 import type { Block } from '../layout/paginateBlocks';
 import { TEXT_STYLES } from '../layout/styles';
 import { generateTableBlocks, type TableCell, type TableRow } from '../layout/tableBlocks';
@@ -9,7 +9,7 @@ import {
   createSubheading,
 } from '../layout/textBlocks';
 import type { ConfirmedEntry, PdfClosure, PdfVersion, RecordedVersion } from '../pdfRecord';
-import { formatIsoDate, formatIsoDateTime, formatIsoTime } from '../text/formatTime';
+import { formatIsoDateTime, formatIsoTime } from '../text/formatTime';
 import type { RecordContext } from './recordContext';
 
 // The widest column holds the 64 digits of a hash on one line.
@@ -18,7 +18,7 @@ const HISTORY_COLUMN_WIDTHS = [70, 295, 69, 69];
 
 function createTimeCell(timestamp: Timestamp): TableCell {
   return [
-    { text: formatIsoDate(timestamp), style: TEXT_STYLES.body },
+    { text: getLocalDate(timestamp), style: TEXT_STYLES.body },
     { text: formatIsoTime(timestamp), style: TEXT_STYLES.secondary },
   ];
 }
@@ -38,14 +38,14 @@ function createFileAndMemoCell(context: RecordContext, version: RecordedVersion)
 function createConfirmedRow(
   context: RecordContext,
   { name, confirmedVersion }: ConfirmedEntry,
-  format: { absentText: string; createDetailCell: typeof createFileCell },
+  rowFormat: { absentText: string; createDetailCell: typeof createFileCell },
 ): TableRow {
   const versionCells =
     confirmedVersion === null
-      ? ['–', format.absentText].map((text) => [{ text, style: TEXT_STYLES.secondary }])
+      ? ['–', rowFormat.absentText].map((text) => [{ text, style: TEXT_STYLES.secondary }])
       : [
           [{ text: context.terms.version(confirmedVersion.versionNo), style: TEXT_STYLES.strong }],
-          format.createDetailCell(context, confirmedVersion),
+          rowFormat.createDetailCell(context, confirmedVersion),
           createTimeCell(confirmedVersion.confirmedAt),
         ];
   return {
@@ -64,12 +64,15 @@ export function* generateConfirmedSection(
     yield createEmptyState(messages.noDocTypes);
     return;
   }
-  const format = { absentText: terms.noConfirmedVersion, createDetailCell: createFileAndMemoCell };
+  const rowFormat = {
+    absentText: terms.noConfirmedVersion,
+    createDetailCell: createFileAndMemoCell,
+  };
   const { column } = messages;
   yield* generateTableBlocks({
     columnWidths: CONFIRMED_COLUMN_WIDTHS,
     columnHeadings: [terms.docType, column.versionNo, column.fileHashAndMemo, terms.confirmedAt],
-    rows: record.docTypes.map((docType) => createConfirmedRow(context, docType, format)),
+    rows: record.docTypes.map((docType) => createConfirmedRow(context, docType, rowFormat)),
     continuationHeadings: [createHeading(messages.continued(heading))],
     note: record.projectRecordedAt === null ? undefined : createNote(messages.hashNote),
   });
@@ -81,13 +84,13 @@ export function* generateClosureSection(
   closure: PdfClosure,
 ): Generator<Block> {
   const { messages, terms } = context;
-  const format = { absentText: messages.absentAtClosure, createDetailCell: createFileCell };
+  const rowFormat = { absentText: messages.absentAtClosure, createDetailCell: createFileCell };
   const { column } = messages;
   yield createHeading(heading);
   yield* generateTableBlocks({
     columnWidths: CONFIRMED_COLUMN_WIDTHS,
     columnHeadings: [terms.docType, column.versionNo, column.fileAndHash, terms.confirmedAt],
-    rows: closure.entries.map((entry) => createConfirmedRow(context, entry, format)),
+    rows: closure.entries.map((entry) => createConfirmedRow(context, entry, rowFormat)),
     continuationHeadings: [createHeading(messages.continued(heading))],
     note: createNote(messages.closureNote(formatIsoDateTime(closure.closedAt))),
   });

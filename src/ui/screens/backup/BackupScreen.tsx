@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { backUpProjects } from '../../../commands/backup/backUpProjects';
+import { pickDirectory } from '../../../commands/pickDirectory';
 import { backupMessages } from '../../../i18n/messages/backup';
 import { commonMessages } from '../../../i18n/messages/common';
 import type { ProjectBackupSummary } from '../../../queries/listProjectBackups';
@@ -42,7 +43,7 @@ function BackupFlow({ projectIds, singleProject }: BackupFlowProps): ReactNode {
     setCompletedBackup({ results, directoryName: directory.name });
   });
   const pickCommand = useCommand(async () => {
-    const directory = await services.directoryPicker.pickDirectory();
+    const directory = await pickDirectory(services);
     if (directory !== null) {
       saveCommand.run(directory);
     }
